@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Wingtally</string>
+</resources>
