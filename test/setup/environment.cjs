@@ -9,14 +9,14 @@ function setTimeZone(timeZone) {
   process.env.TZ = timeZone
 }
 
-/** Adds the globals `setTimeZone(ianaName)`, which lasts for one test, and `importSqlite()`. */
+/** Adds the globals `setTimeZone(ianaName)`, which lasts for one test, and `sqlite`. */
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup()
     setTimeZone(DEFAULT_TIME_ZONE)
     this.global.setTimeZone = setTimeZone
     // sqlite-wasm reads import.meta, so it is imported outside Jest's module registry.
-    this.global.importSqlite = importSqlite
+    this.global.sqlite = await importSqlite()
   }
 
   handleTestEvent(event) {
