@@ -29,6 +29,7 @@ export const IDLE_TIMER = {
 }
 
 const TARGET_WARNING_SEC = 60
+const MAX_ALERT_DELAY_SEC = 5
 
 /** @returns {'idle' | 'running' | 'paused' | 'stopped'} */
 export function getTimerStatus(timer) {
@@ -73,10 +74,16 @@ export function stopTimer(timer, nowMs) {
   return { ...pauseTimer(timer, nowMs), stopped: true }
 }
 
-/** The alerts still ahead of `elapsedMs`: one minute before the target, and at the target. */
-export function listPendingAlerts(targetDurationSec, elapsedMs) {
-  return [
-    { kind: 'warning', delayMs: (targetDurationSec - TARGET_WARNING_SEC) * SECOND_MS - elapsedMs },
-    { kind: 'target', delayMs: targetDurationSec * SECOND_MS - elapsedMs },
-  ].filter((alert) => alert.delayMs > 0)
+/**
+ * The alert whose threshold lies between two ticks: `warning` one minute before the target, and
+ * `target` at it. An alert that was missed while the app was suspended is dropped.
+ *
+ * @returns {'warning' | 'target' | undefined}
+ */
+export function findTargetAlert(targetDurationSec, previousSec, currentSec) {
+  const thresholds = { warning: targetDurationSec - TARGET_WARNING_SEC, target: targetDurationSec }
+  const earliestSec = Math.max(previousSec + 1, currentSec - MAX_ALERT_DELAY_SEC)
+  return Object.keys(thresholds).find(
+    (alert) => thresholds[alert] >= earliestSec && thresholds[alert] <= currentSec,
+  )
 }

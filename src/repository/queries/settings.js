@@ -8,9 +8,11 @@ export async function getSettings(connection) {
 
 /** A null `purchaseTokenHash` turns Premium off. */
 export async function setPurchase(connection, purchaseTokenHash) {
-  await connection.execute('UPDATE settings SET premium = ?1 NOT NULL, purchase_token_hash = ?1', [
-    purchaseTokenHash,
-  ])
+  await connection.execute(
+    `UPDATE settings SET premium = ?1 NOT NULL, purchase_token_hash = ?1
+    WHERE purchase_token_hash IS NOT ?1`,
+    [purchaseTokenHash],
+  )
 }
 
 export async function setCurrencyCode(connection, currencyCode) {

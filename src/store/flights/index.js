@@ -1,0 +1,42 @@
+import { api, defineMutation, defineQuery, defineSnapshotQuery } from '../api'
+
+import { defineFlightPages } from './flightPages'
+import {
+  getFlight,
+  getFlightDefaults,
+  getFlightTotals,
+  getLogOverview,
+  getNextFlight,
+  listRecentValues,
+} from './flightReads'
+import { deleteFlights, repeatFlight, saveFlight } from './flightWrites'
+
+export const flightsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getLogOverview: defineQuery(build, getLogOverview),
+    getNextFlight: defineQuery(build, getNextFlight),
+    getFlight: defineQuery(build, getFlight),
+    getFlightTotals: defineQuery(build, getFlightTotals),
+    listRecentValues: defineQuery(build, listRecentValues),
+    getFlightDefaults: defineSnapshotQuery(build, getFlightDefaults),
+    listFlightPages: defineFlightPages(build),
+    saveFlight: defineMutation(build, saveFlight),
+    repeatFlight: defineMutation(build, repeatFlight),
+    deleteFlights: defineMutation(build, deleteFlights),
+  }),
+})
+
+export const {
+  useDeleteFlightsMutation,
+  useGetFlightDefaultsQuery,
+  useGetFlightQuery,
+  useGetFlightTotalsQuery,
+  useGetLogOverviewQuery,
+  useGetNextFlightQuery,
+  useListFlightPagesInfiniteQuery,
+  useListRecentValuesQuery,
+  useRepeatFlightMutation,
+  useSaveFlightMutation,
+} = flightsApi
+
+export { tasksBecameDue } from './flightWrites'

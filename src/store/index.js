@@ -1,0 +1,2 @@
+export { createStore } from './createStore'
+export { serializeError, toThunk, useBoundUseCase } from './useCase'

@@ -1,0 +1,62 @@
+import { AppError } from '../../domain/AppError'
+import { ignoreError, raceWithTimeout } from '../../utils/async'
+
+import { entitlementReceived, selectIsPremium } from './premiumSlice'
+
+const STORE_TIMEOUT_MS = 15_000
+
+export function assertPremium({ getState }, feature) {
+  if (!selectIsPremium(getState())) {
+    throw new AppError('premiumRequired', `feature ${feature} requires Premium`, { feature })
+  }
+}
+
+function hashToken(hashing, token) {
+  const hash = hashing.createSha256()
+  hash.update(token)
+  return hash.digestHex()
+}
+
+/** The only place where Premium changes. `cancelled` and `unavailable` change nothing. */
+export async function applyBillingResult({ services, repository, dispatch }, { status, token }) {
+  if (status === 'cancelled' || status === 'unavailable') return
+  dispatch(entitlementReceived(status))
+  if (status === 'pending') return
+
+  const tokenHash = status === 'owned' ? hashToken(services.hashing, token) : null
+  // A failed write does not undo a purchase: the next entitlement check repeats the write.
+  await repository.settings.setPurchase(tokenHash).catch(ignoreError)
+}
+
+export async function checkEntitlement(context) {
+  const wasPremium = selectIsPremium(context.getState())
+  const result = await context.services.billing.checkEntitlement()
+  // Closing the store's sheet triggers this check, and the purchase can complete before it returns.
+  const isOutdated = selectIsPremium(context.getState()) !== wasPremium
+  if (!isOutdated) await applyBillingResult(context, result)
+}
+
+/** The timeout ends only the wait: a result that arrives later is still applied. */
+function waitForStoreStatus(context, request) {
+  const status = request.then(async (result) => {
+    await applyBillingResult(context, result)
+    return result.status
+  })
+  return raceWithTimeout(status, STORE_TIMEOUT_MS, 'timeout')
+}
+
+/** Resolves the store's status, or `timeout`. */
+export function buyPremium(context) {
+  return waitForStoreStatus(context, context.services.billing.buy())
+}
+
+/** Resolves the store's status, or `timeout`. */
+export function restorePurchase(context) {
+  return waitForStoreStatus(context, context.services.billing.restore())
+}
+
+/** The store's localized price, or null if the store does not answer. */
+export async function getPremiumPrice({ services }) {
+  const { price } = await raceWithTimeout(services.billing.getProduct(), STORE_TIMEOUT_MS, {})
+  return price ?? null
+}

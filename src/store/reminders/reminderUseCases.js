@@ -1,0 +1,67 @@
+import { getToday, toDeviceDate } from '../../domain/time'
+import { selectIsPremium } from '../premium'
+import { getLocalization } from '../settings'
+
+const REMINDER_TIME = '09:00:00'
+// iOS keeps at most 64 pending notifications.
+const MAX_SCHEDULED_COUNT = 60
+
+function createReminderText(t, task) {
+  return {
+    title: task.title,
+    body: t(`maintenance:reminder.${task.trigger}`, {
+      aircraftName: task.aircraftName,
+      count: task.dueFlightCount ?? undefined,
+    }),
+    channelName: t('maintenance:reminder.channelName'),
+  }
+}
+
+async function canNotify({ services, getState }) {
+  return selectIsPremium(getState()) && (await services.reminders.getPermission()) === 'granted'
+}
+
+async function listExpectedReminders(context) {
+  if (!(await canNotify(context))) return []
+  const tasks = await context.repository.tasks.listWithDateReminder(getToday())
+  const { t } = getLocalization(context)
+  return tasks
+    .map((task) => ({ task, when: toDeviceDate(task.dueDate, REMINDER_TIME) }))
+    .filter(({ when }) => when.getTime() > Date.now())
+    .slice(0, MAX_SCHEDULED_COUNT)
+    .map(({ task, when }) => ({ id: task.id, when, text: createReminderText(t, task) }))
+}
+
+/**
+ * Makes the pending notifications equal to those that the tasks require. A reminder's id is its
+ * task's id.
+ *
+ * @param {Map<string, string>} scheduledJsonById What earlier calls scheduled. A reminder that is
+ *   unchanged and still pending is not scheduled again.
+ */
+export async function reconcileReminders(context, scheduledJsonById) {
+  const { reminders } = context.services
+  const expectedReminders = await listExpectedReminders(context)
+  const expectedIds = expectedReminders.map((reminder) => reminder.id)
+  const pendingIds = await reminders.listScheduledIds()
+
+  for (const id of pendingIds) {
+    if (!expectedIds.includes(id)) await reminders.cancel(id)
+  }
+  for (const reminder of expectedReminders) {
+    const json = JSON.stringify(reminder)
+    if (pendingIds.includes(reminder.id) && scheduledJsonById.get(reminder.id) === json) continue
+    await reminders.schedule(reminder.id, reminder.when, reminder.text)
+    scheduledJsonById.set(reminder.id, json)
+  }
+}
+
+/** Displays the reminders of the flight-count tasks that a saved flight has made due. */
+export async function showFlightCountReminders(context, dueTasks) {
+  const tasks = dueTasks.filter((task) => task.remind)
+  if (tasks.length === 0 || !(await canNotify(context))) return
+  const { t } = getLocalization(context)
+  for (const task of tasks) {
+    await context.services.reminders.schedule(task.id, new Date(), createReminderText(t, task))
+  }
+}
