@@ -1,0 +1,46 @@
+import { createContext, useContext } from 'react'
+import { StyleSheet } from 'react-native'
+
+/**
+ * @typedef {object} Theme
+ * @property {Record<string, string>} colors One of `PALETTES`.
+ * @property {Record<string, string>} fonts Font family names.
+ * @property {boolean} isDark
+ * @property {boolean} isReducedMotion
+ * @property {SizeClass} sizeClass
+ *
+ * @typedef {object} SizeClass
+ * @property {boolean} isSplitView The window fits a list and a detail side by side.
+ * @property {boolean} isNarrow A small phone.
+ * @property {boolean} isShort A phone in landscape.
+ * @property {boolean} isLargeText
+ */
+
+export const ThemeContext = createContext(null)
+
+/** @returns {Theme} */
+export function useTheme() {
+  return useContext(ThemeContext)
+}
+
+/** @returns {SizeClass} */
+export function useSizeClass() {
+  return useTheme().sizeClass
+}
+
+const styleCachesByTheme = new WeakMap()
+
+function getStyles(theme, createStyles) {
+  if (!styleCachesByTheme.has(theme)) styleCachesByTheme.set(theme, new WeakMap())
+  const cache = styleCachesByTheme.get(theme)
+  if (!cache.has(createStyles)) cache.set(createStyles, StyleSheet.create(createStyles(theme)))
+  return cache.get(createStyles)
+}
+
+/**
+ * @param {(theme: Theme) => object} createStyles A module-level function. It runs once per theme,
+ *   and every component instance shares the result.
+ */
+export function useStyles(createStyles) {
+  return getStyles(useTheme(), createStyles)
+}

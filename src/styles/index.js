@@ -1,0 +1,6 @@
+export { getNavigationTheme } from './libraryThemes'
+export * from './metrics'
+export { applyOpacity, PALETTES } from './palettes'
+export { useSizeClass, useStyles, useTheme } from './ThemeContext'
+export { default as ThemeProvider } from './ThemeProvider'
+export { TEXT_VARIANTS } from './typography'

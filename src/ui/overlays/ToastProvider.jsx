@@ -1,0 +1,48 @@
+import { createContext, useCallback, useContext, useEffect, useState } from 'react'
+import { AccessibilityInfo } from 'react-native'
+
+import uniqueId from 'lodash/uniqueId'
+
+import Toast from './Toast'
+
+const SHORT_TIMEOUT_MS = 4000
+const LONG_TIMEOUT_MS = 8000
+const MAX_SHORT_MESSAGE_LENGTH = 50
+
+/**
+ * @typedef {object} ToastOptions
+ * @property {string} message
+ * @property {'default' | 'error'} [tone]
+ * @property {{ label: string, onPress: () => void }} [action]
+ */
+
+const ToastContext = createContext(null)
+
+/** @returns {(options: ToastOptions) => void} Replaces the visible toast. Its identity is stable. */
+export function useToast() {
+  return useContext(ToastContext)
+}
+
+function getTimeoutMs({ message, tone, action }) {
+  const isShort = !action && tone !== 'error' && message.length <= MAX_SHORT_MESSAGE_LENGTH
+  return isShort ? SHORT_TIMEOUT_MS : LONG_TIMEOUT_MS
+}
+
+export default function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null)
+  const showToast = useCallback((options) => setToast({ ...options, id: uniqueId() }), [])
+
+  useEffect(() => {
+    if (!toast) return undefined
+    AccessibilityInfo.announceForAccessibility(toast.message)
+    const timeoutId = setTimeout(() => setToast(null), getTimeoutMs(toast))
+    return () => clearTimeout(timeoutId)
+  }, [toast])
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && <Toast key={toast.id} {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  )
+}
