@@ -3,6 +3,7 @@ import 'moment/locale/de'
 import 'moment/locale/fr'
 
 import { countDaysBetween, getToday, getUtcMidnightMs } from '../domain/time'
+
 import { getDatePatterns, getFirstDayOfWeek } from './calendarConventions'
 
 const DAYS_PER_WEEK = 7

@@ -2,6 +2,7 @@ import { createFakeBilling } from '../../dev/services/shared/billing'
 import { createHashing } from '../../dev/services/shared/hashing'
 import { createFakeReminders } from '../../dev/services/shared/reminders'
 import { createZip } from '../../dev/services/shared/zip'
+
 import { createFakeDatabase } from './database'
 import DateTimePicker from './DateTimePicker'
 import {

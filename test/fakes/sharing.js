@@ -1,4 +1,5 @@
 import { getBaseName } from '../../dev/services/shared/files'
+
 import { toText } from './files'
 
 const PORTABLE_NAME_PATTERN = /^[\w.-]+$/

@@ -1,5 +1,5 @@
 /**
- * `Reminders` in memory. A reminder is `{ id, taskId, when, text }`.
+ * `Reminders` in memory. A reminder is `{ taskId, when, text }`, and its id is `taskId`.
  *
  * @param {object} [options]
  * @param {'granted' | 'denied' | 'undetermined'} [options.permission]
@@ -14,7 +14,7 @@ export function createFakeReminders({ permission = 'granted', promptResult = 'gr
   function displayDueReminders() {
     for (const reminder of pendingById.values()) {
       if (reminder.when.getTime() > Date.now()) continue
-      pendingById.delete(reminder.id)
+      pendingById.delete(reminder.taskId)
       if (permission === 'granted') displayedReminders.push(reminder)
     }
   }
@@ -40,10 +40,9 @@ export function createFakeReminders({ permission = 'granted', promptResult = 'gr
     },
 
     async schedule(taskId, when, text) {
-      const id = `task-${taskId}`
       displayDueReminders()
-      pendingById.set(id, { id, taskId, when, text })
-      return id
+      pendingById.set(taskId, { taskId, when, text })
+      return taskId
     },
 
     async cancel(id) {
@@ -51,7 +50,7 @@ export function createFakeReminders({ permission = 'granted', promptResult = 'gr
       pendingById.delete(id)
     },
 
-    listScheduledIds: async () => listScheduled().map(({ id }) => id),
+    listScheduledIds: async () => listScheduled().map(({ taskId }) => taskId),
 
     subscribeToPress(listener) {
       pressListeners.add(listener)

@@ -1,0 +1,111 @@
+export const BATTERY_TEMPLATES = [
+  { label: '2S RX', cells: 2, capacityMah: 2100, chemistry: 'LiFe', notes: 'Receiver pack.' },
+  { label: '3S #1', cells: 3, capacityMah: 1300 },
+  { label: '3S #2', cells: 3, capacityMah: 2200, cycleOffset: 60 },
+  { label: '3S #3', cells: 3, capacityMah: 2200, archived: true, notes: 'Puffed. Recycled.' },
+  { label: '4S #1', cells: 4, capacityMah: 2200 },
+  { label: '4S #2', cells: 4, capacityMah: 2200, notes: 'New XT60 soldered on.' },
+  { label: '4S #3', cells: 4, capacityMah: 2200 },
+  { label: '4S #4', cells: 4, capacityMah: 2200 },
+  { label: '6S #1', cells: 6, capacityMah: 5000 },
+  { label: '6S #2', cells: 6, capacityMah: 5000 },
+  { label: '6S #3', cells: 6, capacityMah: 1300, cycleOffset: 35 },
+  { label: '6S #4', cells: 6, capacityMah: 1300 },
+  { label: '1S #1', cells: 1, capacityMah: 300, chemistry: 'LiHV', archived: true },
+  { label: '1S #2', cells: 1, capacityMah: 300, chemistry: 'LiHV', archived: true },
+]
+
+/**
+ * `fields` go into the aircraft record. `weight` is the relative frequency of the model's sessions.
+ * `dayRange` holds the days of its first and last flight in the demo, relative to today.
+ */
+export const MODEL_TEMPLATES = [
+  {
+    fields: {
+      name: 'Extra 330',
+      type: 'airplane',
+      notes: '1.3 m span, 13×6.5 prop. CG 95 mm behind the leading edge.',
+      targetDurationSec: 360,
+    },
+    weight: 9,
+    dayRange: [-730, -7],
+    durationRangeSec: [315, 405],
+    maxSessionFlightCount: 4,
+    batteryLabels: ['4S #1', '4S #2', '4S #3', '4S #4'],
+    flightNotes: [
+      'Knife edge needs less rudder mix.',
+      'Flew the Sportsman sequence twice.',
+      'Battery 5 mm further back. Better inverted.',
+      'Gust on final, went around.',
+      'Rolling circles are getting rounder.',
+    ],
+  },
+  {
+    fields: { name: 'ASW 28', type: 'glider', notes: '2.5 m span, folding prop.' },
+    weight: 6,
+    dayRange: [-690, -21],
+    durationRangeSec: [540, 1740],
+    maxSessionFlightCount: 2,
+    batteryLabels: ['3S #1'],
+    flightNotes: [
+      'Circled with two buzzards over the tree line.',
+      'Only one motor run.',
+      'More down elevator with the crow brakes.',
+    ],
+  },
+  {
+    fields: { name: 'Five-inch freestyle', type: 'multirotor', targetDurationSec: 210 },
+    weight: 9,
+    dayRange: [-620, -6],
+    durationRangeSec: [175, 255],
+    maxSessionFlightCount: 6,
+    batteryLabels: ['6S #3', '6S #4'],
+    flightNotes: [
+      'Less prop wash with the new tune.',
+      'Clipped a branch, changed one prop.',
+      'Power loops and split-S practice.',
+      'Camera angle up to 30°.',
+    ],
+  },
+  {
+    fields: { name: 'Logo 550', type: 'helicopter', targetDurationSec: 330 },
+    weight: 6,
+    dayRange: [-480, -21],
+    durationRangeSec: [295, 360],
+    maxSessionFlightCount: 3,
+    batteryLabels: ['6S #1', '6S #2'],
+    secondBatteryLabel: '2S RX',
+    flightNotes: [
+      'Raised the gyro gain, tail held well in gusts.',
+      'Three autorotations.',
+      'Head speed 1,900 rpm. Smooth.',
+    ],
+  },
+  {
+    fields: { name: 'Piper Cub', type: 'airplane', notes: 'Balsa kit with tundra tyres.' },
+    weight: 3,
+    dayRange: [-660, -68],
+    durationRangeSec: [470, 620],
+    maxSessionFlightCount: 2,
+    batteryLabels: ['3S #2'],
+    flightNotes: ['Touch-and-goes until the timer ran out.', 'Two clicks of right trim.'],
+  },
+  {
+    fields: { name: 'Apprentice', type: 'airplane', notes: 'Sold at the club.', archived: true },
+    weight: 4,
+    dayRange: [-730, -430],
+    durationRangeSec: [420, 600],
+    maxSessionFlightCount: 2,
+    batteryLabels: ['3S #3'],
+    flightNotes: ['Buddy box with a new member.'],
+  },
+  {
+    fields: { name: 'Whoop 65', type: 'multirotor', notes: 'Frame cracked.', archived: true },
+    weight: 2,
+    dayRange: [-700, -340],
+    durationRangeSec: [150, 220],
+    maxSessionFlightCount: 4,
+    batteryLabels: ['1S #1', '1S #2'],
+    flightNotes: ['Laps around the pit tables.'],
+  },
+]
