@@ -10,7 +10,7 @@ export default function BareInput({ style, ...inputProps }) {
     <TextInput
       maxFontSizeMultiplier={2}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      placeholderTextColor={applyOpacity(colors.onSurfaceVariant, 0.85)}
+      placeholderTextColor={applyOpacity(colors.onSurfaceVariant, 0.9)}
       selectionColor={applyOpacity(colors.primary, 0.5)}
       selectionHandleColor={colors.primary}
       cursorColor={colors.primary}

@@ -25,6 +25,7 @@ export default function FormLayout({ footer, submitCount = 0, children }) {
         bottomOffset={isFooterSticky ? footerHeight + SPACING.xxl : SPACING.lg}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
+        contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>

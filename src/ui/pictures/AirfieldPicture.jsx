@@ -35,7 +35,13 @@ export default function AirfieldPicture({ icon, tone = 'primary' }) {
           />
           <Path d="M8 152h12M30 152h182M222 152h10M196 152V88" stroke={colors.outline} />
         </G>
-        <Path d="M199 89l35 9v8l-35 2z" fill={colors.accent} />
+        <Path
+          d="M199 89l35 9v8l-35 2z"
+          fill={colors.accent}
+          stroke={colors.accent}
+          strokeWidth={2.5}
+          strokeLinejoin="round"
+        />
         <Path d="M207 91l7 1.9v14.2l-7 .5zM221 94.6l7 1.9v9.8l-7 .5z" fill={colors.onHeader} />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.center]}>

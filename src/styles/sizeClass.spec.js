@@ -1,0 +1,15 @@
+import { getSizeClass } from './sizeClass'
+
+it.each([
+  [390, 844, 1, []],
+  [320, 568, 1, ['isNarrow']],
+  [932, 430, 1, ['isShort']],
+  [839, 600, 1, []],
+  [840, 599, 1, []],
+  [840, 600, 1, ['isSplitView']],
+  [390, 844, 2, ['isLargeText']],
+])('classifies %i × %i dp at font scale %d as %j', (width, height, fontScale, expectedFlags) => {
+  const sizeClass = getSizeClass({ width, height, fontScale })
+
+  expect(Object.keys(sizeClass).filter((flag) => sizeClass[flag])).toEqual(expectedFlags)
+})
