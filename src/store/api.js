@@ -23,7 +23,7 @@ export function defineQuery(build, execute) {
   return build.query({ queryFn: toQueryFn(execute), providesTags: [RECORDS_TAG] })
 }
 
-/** A query for a form's initial values: it is never cached and never refetched. */
+/** A query that is neither cached nor refetched, such as that for a form's initial values. */
 export function defineSnapshotQuery(build, execute) {
   return build.query({ queryFn: toQueryFn(execute), keepUnusedDataFor: 0 })
 }

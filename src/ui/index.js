@@ -50,6 +50,7 @@ export { useToast } from './overlays/ToastProvider'
 export { default as AircraftAvatar } from './pictures/AircraftAvatar'
 export { default as AircraftSilhouette } from './pictures/AircraftSilhouette'
 export { default as AircraftTypesPicture } from './pictures/AircraftTypesPicture'
+export { default as AirfieldPicture } from './pictures/AirfieldPicture'
 export { default as Avatar } from './pictures/Avatar'
 
 export { default as EmptyState } from './states/EmptyState'

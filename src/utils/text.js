@@ -49,3 +49,13 @@ export function findMatchRange(text, query) {
 export function getNaturalSortKey(text) {
   return foldText(text).replace(/\d+/g, (digits) => digits.padStart(NUMBER_SORT_WIDTH, '0'))
 }
+
+/** Joins the non-empty parts of a subtitle: "4S #2 · North Field". */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ')
+}
+
+/** Joins the non-empty parts of an accessibility label, with a pause between them. */
+export function joinSpokenParts(...parts) {
+  return parts.filter(Boolean).join(', ')
+}

@@ -1,10 +1,10 @@
 import { buildGroupTotalsSql } from '../fragments'
-import { selectRow, selectRows } from '../sql'
+import { selectRow, selectRows, selectValues } from '../sql'
 import { batteryTable } from '../tables'
 
 const COLUMNS = batteryTable.selectList
 const BATTERY_ID_COLUMNS = ['battery_id', 'second_battery_id']
-// Bounds the cost of listFlownWith, whatever the length of the aircraft's history.
+// Bounds the cost of listSuggested, whatever the length of the aircraft's history.
 const RECENT_FLIGHT_COUNT = 200
 
 export const { upsertRecord, insertRecords, deleteByIds } = batteryTable
@@ -17,6 +17,10 @@ export async function findById(connection, id) {
 export async function listAll(connection) {
   const rows = await selectRows(connection, `SELECT ${COLUMNS} FROM batteries ORDER BY rowid`)
   return rows.map(batteryTable.toRecord)
+}
+
+export function listActiveIds(connection) {
+  return selectValues(connection, 'SELECT id AS value FROM batteries WHERE NOT archived')
 }
 
 /**
@@ -43,10 +47,11 @@ export async function listWithTotals(connection, id) {
 }
 
 /**
- * The active batteries of an aircraft's recent flights, most recent first, as
- * `{ id, label, lastFlownDate }`. `lastFlownDate` covers the flights of every aircraft.
+ * The active batteries to offer for an aircraft, as `{ id, label, lastFlownDate }`: those of its
+ * recent flights and new packs with the same cell count, or all of them if it has flown none.
+ * `lastFlownDate` covers the flights of every aircraft, and is empty for a new pack.
  */
-export function listFlownWith(connection, aircraftId) {
+export function listSuggested(connection, aircraftId) {
   const lastFlownDates = BATTERY_ID_COLUMNS.map(
     (column) => `IFNULL((SELECT local_date FROM flights WHERE ${column} = batteries.id
       ORDER BY started_at_ms DESC LIMIT 1), '')`,
@@ -54,17 +59,17 @@ export function listFlownWith(connection, aircraftId) {
   return selectRows(
     connection,
     `WITH recent AS (
-      SELECT battery_id, second_battery_id, started_at_ms FROM flights WHERE aircraft_id = ?
+      SELECT battery_id, second_battery_id FROM flights WHERE aircraft_id = ?
       ORDER BY started_at_ms DESC LIMIT ${RECENT_FLIGHT_COUNT}
-    ), uses AS (
-      SELECT battery_id AS id, started_at_ms FROM recent
-      UNION ALL SELECT second_battery_id, started_at_ms FROM recent
+    ), flown AS (
+      SELECT id, cells FROM batteries WHERE NOT archived
+        AND id IN (SELECT battery_id FROM recent UNION SELECT second_battery_id FROM recent)
     )
-    SELECT id, label, MAX(${lastFlownDates}) AS lastFlownDate
-    FROM (SELECT id, MAX(started_at_ms) AS last_used_ms FROM uses WHERE id NOT NULL GROUP BY id)
-    JOIN batteries USING (id)
-    WHERE NOT archived
-    ORDER BY last_used_ms DESC`,
+    SELECT id, label, MAX(${lastFlownDates}) AS lastFlownDate FROM batteries
+    WHERE NOT archived AND (
+      id IN (SELECT id FROM flown)
+      OR (cells IN (SELECT cells FROM flown) AND lastFlownDate = '')
+      OR NOT EXISTS (SELECT 1 FROM flown))`,
     [aircraftId],
   )
 }

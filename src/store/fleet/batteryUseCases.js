@@ -2,7 +2,6 @@ import * as v from 'valibot'
 
 import { createCopyLabels } from '../../domain/fleet'
 import { batterySchema } from '../../domain/schemas'
-import { createId } from '../../utils/createId'
 
 import { runWithinFreeLimit } from './fleetUseCases'
 
@@ -24,14 +23,18 @@ export function saveBattery(context, values) {
 }
 
 /** Copies keep the specifications and purchase date, and start with no cycles and no notes. */
-export function addBatteryCopies(context, { id, copyCount }) {
+export function addBatteryCopies(context, { id, copyIds }) {
   return context.repository.transaction(async (transaction) => {
     const batteries = await transaction.batteries.listAll()
+    const isRepeatedRequest = batteries.some((battery) => copyIds.includes(battery.id))
+    if (isRepeatedRequest) return
+
     const original = batteries.find((battery) => battery.id === id)
     const existingLabels = batteries.map((battery) => battery.label)
-    const copies = createCopyLabels(original.label, existingLabels, copyCount).map((label) => ({
+    const labels = createCopyLabels(original.label, existingLabels, copyIds.length)
+    const copies = labels.map((label, index) => ({
       ...original,
-      id: createId(),
+      id: copyIds[index],
       label,
       cycleOffset: 0,
       notes: '',

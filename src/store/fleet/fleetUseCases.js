@@ -36,7 +36,7 @@ export function setFleetArchived(context, { kind, ids, archived }) {
   )
 }
 
-/** Separates the records that have flights, and lists what deleting the others also deletes. */
+/** The members of `ids` that have no flights, and the tasks and repairs that are deleted with them. */
 export async function previewFleetDeletion({ repository }, { kind, ids }) {
   const idsWithFlights = await repository.fleet.listIdsWithFlights(kind, ids)
   const deletableIds = difference(ids, idsWithFlights)
@@ -44,7 +44,6 @@ export async function previewFleetDeletion({ repository }, { kind, ids }) {
   const tasks = await repository.tasks.listOpen()
   const repairs = await repository.repairs.listAll()
   return {
-    idsWithFlights,
     deletableIds,
     tasks: tasks.filter(isAffected),
     repairs: repairs.filter(isAffected),

@@ -1,8 +1,8 @@
-import { api, defineMutation, defineQuery } from '../api'
+import { api, defineMutation, defineQuery, defineSnapshotQuery } from '../api'
 
 import { getAircraft, saveAircraft } from './aircraftUseCases'
 import { addBatteryCopies, getBattery, saveBattery } from './batteryUseCases'
-import { deleteFleetRecords, setFleetArchived } from './fleetUseCases'
+import { deleteFleetRecords, previewFleetDeletion, setFleetArchived } from './fleetUseCases'
 
 export const fleetApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -10,11 +10,12 @@ export const fleetApi = api.injectEndpoints({
     listFleetWithTotals: defineQuery(build, ({ repository }, kind) =>
       repository[kind].listWithTotals(),
     ),
-    listBatteriesFlownWith: defineQuery(build, ({ repository }, aircraftId) =>
-      repository.batteries.listFlownWith(aircraftId),
+    listSuggestedBatteries: defineQuery(build, ({ repository }, aircraftId) =>
+      repository.batteries.listSuggested(aircraftId),
     ),
     getAircraft: defineQuery(build, getAircraft),
     getBattery: defineQuery(build, getBattery),
+    previewFleetDeletion: defineSnapshotQuery(build, previewFleetDeletion),
     saveAircraft: defineMutation(build, saveAircraft),
     saveBattery: defineMutation(build, saveBattery),
     addBatteryCopies: defineMutation(build, addBatteryCopies),
@@ -28,7 +29,8 @@ export const {
   useDeleteFleetRecordsMutation,
   useGetAircraftQuery,
   useGetBatteryQuery,
-  useListBatteriesFlownWithQuery,
+  useLazyPreviewFleetDeletionQuery,
+  useListSuggestedBatteriesQuery,
   useListFleetQuery,
   useListFleetWithTotalsQuery,
   useSaveAircraftMutation,
@@ -36,4 +38,4 @@ export const {
   useSetFleetArchivedMutation,
 } = fleetApi
 
-export { getAvailableSlotCount, previewFleetDeletion } from './fleetUseCases'
+export { getAvailableSlotCount } from './fleetUseCases'

@@ -1,17 +1,18 @@
+import { getYear, getYearRange } from '../../domain/dateRanges'
 import { getRecentDefaults } from '../../domain/flights'
 
 const RECENT_FLIGHT_COUNT = 20
 const RECENT_VALUE_COUNT = 5
 
 export async function getLogOverview({ repository }, today) {
-  const year = today.slice(0, 4)
   const [recentFlights, todayTotals, yearTotals, aircraftCounts] = await Promise.all([
     repository.flights.listPage({ limit: RECENT_FLIGHT_COUNT }),
     repository.flights.getTotals({ fromDate: today, toDate: today }),
-    repository.flights.getTotals({ fromDate: `${year}-01-01`, toDate: `${year}-12-31` }),
+    repository.flights.getTotals(getYearRange(getYear(today))),
     repository.fleet.countRecords('aircraft'),
   ])
-  return { recentFlights, todayTotals, yearTotals, aircraftCounts }
+  const aircraftCount = aircraftCounts.activeCount + aircraftCounts.archivedCount
+  return { recentFlights, todayTotals, yearTotals, aircraftCount }
 }
 
 /** The aircraft with `preferredId` if it is active, or else the active one that was flown last. */
@@ -20,15 +21,16 @@ async function findDefaultAircraft(repository, preferredId) {
   return preferred && !preferred.archived ? preferred : repository.aircraft.findLastActive()
 }
 
-/** The default aircraft with its `lastFlight` and recent `batteries`. Null if none is active. */
+/** The default aircraft with its `lastFlight` and suggested `batteries`. Null if none is active. */
 export async function getNextFlight({ repository }, preferredAircraftId) {
   const aircraft = await findDefaultAircraft(repository, preferredAircraftId)
   if (!aircraft) return null
-  const [lastFlight, batteries] = await Promise.all([
+  const [lastFlight, batteries, activeBatteryIds] = await Promise.all([
     repository.flights.findLatest({ aircraftId: aircraft.id }, Date.now()),
-    repository.batteries.listFlownWith(aircraft.id),
+    repository.batteries.listSuggested(aircraft.id),
+    repository.batteries.listActiveIds(),
   ])
-  return { aircraft, lastFlight, batteries }
+  return { aircraft, lastFlight, batteries, activeBatteryIds }
 }
 
 export async function readRecentDefaults(repository) {

@@ -17,7 +17,7 @@ export const flightsApi = api.injectEndpoints({
     getNextFlight: defineQuery(build, getNextFlight),
     getFlight: defineQuery(build, getFlight),
     getFlightTotals: defineQuery(build, getFlightTotals),
-    listRecentValues: defineQuery(build, listRecentValues),
+    listRecentValues: defineSnapshotQuery(build, listRecentValues),
     getFlightDefaults: defineSnapshotQuery(build, getFlightDefaults),
     listFlightPages: defineFlightPages(build),
     saveFlight: defineMutation(build, saveFlight),

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { Button, Chip, SearchBar, SegmentedControl } from '..'
-import { renderUi } from '../testing/renderUi'
+import { renderUi } from '../../../test/renderUi'
 
 jest.useFakeTimers()
 

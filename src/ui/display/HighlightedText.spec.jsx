@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { HighlightedText } from '..'
-import { renderUi } from '../testing/renderUi'
+import { renderUi } from '../../../test/renderUi'
 import { PALETTES } from '../../styles'
 
 jest.useFakeTimers()

@@ -5,7 +5,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { DateField, DateTimeField, DurationField, FormLayout, TextField } from '..'
 import DateTimePicker from '../../../test/fakes/DateTimePicker'
-import { renderUi } from '../testing/renderUi'
+import { renderUi } from '../../../test/renderUi'
 
 jest.useFakeTimers()
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { IconButton, ListRow, SwitchRow } from '..'
-import { renderUi } from '../testing/renderUi'
+import { renderUi } from '../../../test/renderUi'
 
 jest.useFakeTimers()
 

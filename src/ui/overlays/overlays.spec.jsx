@@ -3,12 +3,8 @@ import { BackHandler, Platform } from 'react-native'
 import { act, screen } from '@testing-library/react-native'
 
 import { Button, Header, PickerDialog, ProgressDialog, Sheet, Text, useConfirm, useToast } from '..'
-import { renderUi } from '../testing/renderUi'
+import { renderUi } from '../../../test/renderUi'
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}))
 jest.useFakeTimers()
 
 function ConfirmButton({ onResult }) {

@@ -1,11 +1,10 @@
-// eslint-disable-next-line import/no-extraneous-dependencies -- Only specs import this module.
 import { render, userEvent } from '@testing-library/react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
-import { createI18n, I18nProvider } from '../../i18n'
-import { ServicesContext } from '../../ServicesContext'
-import { ThemeProvider } from '../../styles'
-import UiProvider from '../UiProvider'
+import { createI18n, I18nProvider } from '../src/i18n'
+import { ServicesContext } from '../src/ServicesContext'
+import { ThemeProvider } from '../src/styles'
+import { UiProvider } from '../src/ui'
 
 const DEVICE_LOCALE = { countryCode: 'GB', uses24HourClock: true }
 const i18n = createI18n('en')

@@ -1,0 +1,48 @@
+export async function captureAircraft({ t, openApp, openTab, press, scrollTo, capture }) {
+  await openApp('sample=demo')
+  await openTab('Aircraft')
+  await capture('aircraft')
+  await press(/^Extra 330, /)
+  await capture('aircraft-detail')
+  await press(t('ui:moreOptions'))
+  await capture('aircraft-detail-menu')
+  await press(t('delete'))
+  await capture('aircraft-detail-archive-instead')
+  await press(t('fleet:archive'))
+  await capture('aircraft-detail-archived')
+  await press(t('edit'))
+  await scrollTo(t('aircraft:startingTotals.minutes'), 'textbox')
+  await capture('aircraft-form-end')
+}
+
+export async function captureBatteryList({ t, openApp, openTab, press, fill, capture }) {
+  await openApp('sample=demo')
+  await openTab('Batteries')
+  await capture('batteries')
+  await press(t('select'))
+  await press(/^3S #2, /)
+  await capture('batteries-selection')
+  await press(new RegExp(`^${t('batteries:tabs.archived')}`), 'tab')
+  await capture('batteries-archived')
+  await press(t('search'))
+  await fill(t('batteries:search'), '14S', 'searchbox')
+  await capture('batteries-no-results')
+}
+
+export async function captureBatteryDetail({ t, openApp, openTab, press, fill, capture }) {
+  await openApp('sample=demo')
+  await openTab('Batteries')
+  await press(/^4S #1, /)
+  await capture('battery-detail')
+  await press(t('batteries:copies.title'))
+  await press(t('batteries:copies.increase'))
+  await capture('battery-copies')
+  await press(t('ui:cancel'))
+  await press(t('batteries:adjustCycles.title'))
+  await fill(t('batteries:form.cycles'), '1')
+  await press(t('save'))
+  await capture('battery-cycles-error')
+  await press(t('ui:cancel'))
+  await press(t('edit'))
+  await capture('battery-form')
+}

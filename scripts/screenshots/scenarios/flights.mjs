@@ -1,0 +1,88 @@
+export async function captureFirstLaunch({ t, openApp, openTab, press, fill, capture }) {
+  await openApp()
+  await capture('log-first-launch')
+  for (const tabName of ['History', 'Aircraft', 'Batteries']) {
+    await openTab(tabName)
+    await capture(`${tabName.toLowerCase()}-empty`)
+  }
+  await openTab('Log')
+  await press(t('log:firstLaunch.addAircraft'))
+  await capture('aircraft-form-new')
+  await fill(t('aircraft:form.name'), 'Extra 330')
+  await press(t('aircraft:form.save'))
+  await capture('log-no-flights')
+  await press(t('flights:log'))
+  await press(t('flights:form.save'))
+  await capture('flight-form-error')
+}
+
+export async function captureLog({ t, openApp, press, fill, scrollTo, capture }) {
+  await openApp('sample=demo')
+  await press('4S #3')
+  await capture('log')
+  await press(t('flights:log'))
+  await fill(t('flights:form.duration'), '612')
+  await capture('flight-form')
+  await press(t('flights:fields.secondBattery'))
+  await capture('flight-form-second-battery')
+  await press(t('batteries:more'))
+  await capture('flight-form-battery-picker')
+  await press(t('ui:close'))
+  await scrollTo(t('photos:add'))
+  await capture('flight-form-end')
+  await press(t('close'))
+  await capture('flight-form-discard')
+  await press(t('discard'))
+  await press(new RegExp(`^${t('log:repeat.label')}`))
+  await capture('log-repeat')
+}
+
+export async function captureTimer({ t, openApp, press, advanceClock, capture }) {
+  await openApp('sample=demo')
+  await press('4S #3')
+  await press(t('timer:start'))
+  await capture('timer-start')
+  await advanceClock(257_000)
+  await capture('timer')
+  await press(t('timer:minimize'))
+  await capture('log-timer')
+  await advanceClock(150_000)
+  await press(t('timer:open'))
+  await press(t('timer:pause'))
+  await capture('timer-past-target')
+  await press(t('timer:target.title'))
+  await capture('timer-target-dialog')
+  await press(t('ui:cancel'))
+  await press(t('timer:stop'))
+  await capture('flight-form-timed')
+  await openApp('sample=demo')
+  await capture('log-timer-stopped')
+}
+
+export async function captureFlightDetail({ t, openApp, press, capture }) {
+  await openApp('sample=demo')
+  await press(/^Extra 330, /)
+  await capture('flight-detail')
+  await press(t('delete'))
+  await capture('flight-detail-delete')
+}
+
+export async function captureHistory({ t, openApp, openTab, press, longPress, fill, capture }) {
+  await openApp('sample=demo')
+  await openTab('History')
+  await capture('history')
+  await press(t('history:period'))
+  await capture('history-periods')
+  await press(t('history:periods.custom'), 'radio')
+  await capture('history-custom-period')
+  await press(t('dateRange.apply'))
+  await fill(t('history:search'), 'gust', 'searchbox')
+  await capture('history-search')
+  await fill(t('history:search'), 'zeppelin', 'searchbox')
+  await capture('history-no-results')
+  await press(t('history:noResults.action'))
+  await press(t('sort'))
+  await press(t('history:sortOrders.longest'), 'radio')
+  await longPress(/^ASW 28, /)
+  await capture('history-selection')
+}

@@ -1,0 +1,101 @@
+import { useEffect } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import { formatDuration } from '../../../domain/duration'
+import { flightFormSchema } from '../../../domain/formSchemas'
+import { MAX_PHOTO_COUNT } from '../../../domain/schemas'
+import { useSaveFlightMutation } from '../../../store/flights'
+import { Button, DateTimeField, DurationField } from '../../../ui'
+import AircraftField from '../../components/fleet/AircraftField'
+import { useFlightSavedToast } from '../../components/flights/useFlightSavedToast'
+import FormField from '../../components/forms/FormField'
+import FormScreen from '../../components/forms/FormScreen'
+import NotesField from '../../components/forms/NotesField'
+import { useRecordId } from '../../components/forms/useRecordId'
+import { useSchemaForm } from '../../components/forms/useSchemaForm'
+import PhotosField from '../../components/photos/PhotosField'
+import { useTimerControls } from '../../components/timer/useTimerControls'
+import { useWrite } from '../../hooks/useWrite'
+import { exceedsMaxDuration, getTimerValues, toFormValues } from '../flightFormValues'
+
+import BatteryFields from './BatteryFields'
+import RecentValueField from './RecentValueField'
+
+export default function FlightForm({ flight, stoppedTimer }) {
+  const { t } = useTranslation('flights')
+  const navigation = useNavigation()
+  const runWrite = useWrite()
+  const showSavedToast = useFlightSavedToast()
+  const { startTimer, discardTimer } = useTimerControls()
+  const [saveFlight] = useSaveFlightMutation()
+  const id = useRecordId(flight.id)
+  const isNew = !flight.id
+  const isTimed = Boolean(stoppedTimer)
+  const initialValues = { ...toFormValues(flight), ...(isTimed && getTimerValues(stoppedTimer)) }
+  const form = useSchemaForm(flightFormSchema, initialValues)
+  const { getValues, setValue, clearErrors } = form
+
+  // The timer screen returns to this form when "Use timer" opened it.
+  useEffect(() => {
+    if (!stoppedTimer) return
+    for (const [name, value] of Object.entries(getTimerValues(stoppedTimer))) setValue(name, value)
+    clearErrors('durationSec')
+  }, [stoppedTimer, setValue, clearErrors])
+
+  async function openTimer() {
+    const { aircraftId, batteryId, secondBatteryId } = getValues()
+    if (await startTimer({ aircraftId, batteryId, secondBatteryId })) navigation.navigate('Timer')
+  }
+
+  async function submitFlight(values) {
+    const result = await runWrite(saveFlight, { ...values, id, resetsTimer: isTimed })
+    if (result) showSavedToast(result.data.dueTasks)
+    return result
+  }
+
+  const timerDiscardProps = isTimed && {
+    hasUnsavedValues: true,
+    discardMessage: t('form.discardTimed', {
+      duration: formatDuration(stoppedTimer.accumulatedSec),
+    }),
+    onDiscard: discardTimer,
+  }
+
+  return (
+    <FormScreen
+      title={t(isNew ? 'log' : 'form.editTitle')}
+      form={form}
+      submitLabel={t('form.save')}
+      onSubmit={submitFlight}
+      {...timerDiscardProps}
+    >
+      <FormField name="aircraftId" component={AircraftField} retainedId={flight.aircraftId} />
+      <FormField
+        name="durationSec"
+        component={DurationField}
+        label={t('form.duration')}
+        hint={isTimed && exceedsMaxDuration(stoppedTimer) ? t('form.timerTooLong') : undefined}
+        autoFocus={initialValues.durationSec === ''}
+        trailing={
+          isNew && (
+            <Button
+              variant="tonal"
+              icon="timer-outline"
+              label={t('form.useTimer')}
+              onPress={openTimer}
+            />
+          )
+        }
+      />
+      <BatteryFields
+        retainedIds={isNew ? [] : [flight.batteryId, flight.secondBatteryId].filter(Boolean)}
+      />
+      <FormField name="startedAt" component={DateTimeField} label={t('fields.startedAt')} />
+      <FormField name="site" component={RecentValueField} field="site" />
+      <FormField name="conditions" component={RecentValueField} field="conditions" />
+      <NotesField placeholder={t('form.placeholders.notes')} />
+      <FormField name="photos" component={PhotosField} maxCount={MAX_PHOTO_COUNT.flight} />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,28 @@
+import { FlashList } from '@shopify/flash-list'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { SPACING } from '../../styles'
+import { FAB_CLEARANCE } from '../../ui'
+
+const getItemId = (item) => item.id
+
+/**
+ * A `FlashList` of items that have an `id`. `keepsVisibleRows` holds the rows on screen in position
+ * when items are added or removed above them. It would hide a new first row, so it is opt-in.
+ */
+export default function RecordList({ hasFab = false, keepsVisibleRows = false, ...listProps }) {
+  const insets = useSafeAreaInsets()
+
+  return (
+    <FlashList
+      keyExtractor={getItemId}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: !keepsVisibleRows }}
+      contentContainerStyle={{
+        paddingBottom: insets.bottom + (hasFab ? FAB_CLEARANCE : SPACING.lg),
+      }}
+      {...listProps}
+    />
+  )
+}

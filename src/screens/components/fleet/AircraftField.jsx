@@ -1,0 +1,63 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useListFleetQuery } from '../../../store/fleet'
+import { AircraftSilhouette, Chip, ChipRow, Field } from '../../../ui'
+
+import FleetPicker from './FleetPicker'
+import { useAddFleetRecord } from './useAddFleetRecord'
+
+const MAX_CHIP_COUNT = 5
+
+/**
+ * Chips for the most recently flown active aircraft, and a picker for the others. `retainedId`
+ * stays available even if it is archived.
+ */
+export default function AircraftField({ value, onChange, error, retainedId }) {
+  const { t } = useTranslation('aircraft')
+  const { data: allAircraft = [] } = useListFleetQuery('aircraft')
+  const addAircraft = useAddFleetRecord('aircraft')
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+
+  const recent = allAircraft.filter((aircraft) => !aircraft.archived).slice(0, MAX_CHIP_COUNT)
+  const others = allAircraft.filter(
+    (aircraft) => [value, retainedId].includes(aircraft.id) && !recent.includes(aircraft),
+  )
+
+  return (
+    <Field label={t('flights:fields.aircraft')} error={error}>
+      {/* The key scrolls the row back to its start, where a picked aircraft appears. */}
+      <ChipRow key={others.map((aircraft) => aircraft.id).join()}>
+        {[...others, ...recent].map(({ id, name, type }) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={name}
+            leading={
+              <AircraftSilhouette
+                type={type}
+                size={22}
+                color={id === value ? 'onPrimaryContainer' : 'onSurface'}
+              />
+            }
+            isSelected={id === value}
+            onPress={() => onChange(id)}
+          />
+        ))}
+        <Chip
+          label={t('common:more')}
+          spokenLabel={t('more')}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </ChipRow>
+      <FleetPicker
+        kind="aircraft"
+        isOpen={isPickerOpen}
+        value={value}
+        action={{ icon: 'plus', label: t('add'), onPress: addAircraft }}
+        onSelect={onChange}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Field>
+  )
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react'
+import sortBy from 'lodash/sortBy'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { useListFleetQuery } from '../../../store/fleet'
+import { selectToday } from '../../../store/session'
+import { Chip, ChipRow } from '../../../ui'
+import { getNaturalSortKey } from '../../../utils/text'
+
+import FleetPicker from './FleetPicker'
+import { useAddFleetRecord } from './useAddFleetRecord'
+
+const MAX_CHIP_COUNT = 6
+
+/**
+ * Chips for the `suggestions` of an aircraft, those not yet flown today first, and a picker for all
+ * other batteries. `retainedIds` stay available even if they are archived. `children` are further chips.
+ */
+export default function BatteryChips({
+  suggestions,
+  selectedIds,
+  retainedIds = [],
+  excludedId,
+  onToggle,
+  children,
+}) {
+  const { t } = useTranslation('batteries')
+  const today = useSelector(selectToday)
+  const addBattery = useAddFleetRecord('batteries')
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+
+  const isFlownToday = (battery) => battery.lastFlownDate === today
+  const suggested = sortBy(suggestions, [
+    isFlownToday,
+    (battery) => getNaturalSortKey(battery.label),
+  ])
+    .filter((battery) => battery.id !== excludedId)
+    .slice(0, MAX_CHIP_COUNT)
+
+  const otherIds = [...selectedIds, ...retainedIds].filter(
+    (id) => id !== excludedId && !suggested.some((battery) => battery.id === id),
+  )
+  const { data: allBatteries = [] } = useListFleetQuery('batteries', {
+    skip: otherIds.length === 0,
+  })
+  const others = allBatteries.filter((battery) => otherIds.includes(battery.id))
+
+  return (
+    <>
+      {/* The key scrolls the row back to its start, where a picked battery appears. */}
+      <ChipRow key={otherIds.join()}>
+        {[...others, ...suggested].map((battery) => (
+          <Chip
+            key={battery.id}
+            label={battery.label}
+            isSelected={selectedIds.includes(battery.id)}
+            isMarked={isFlownToday(battery)}
+            onPress={() => onToggle(battery.id)}
+          />
+        ))}
+        {suggestions?.length === 0 ? (
+          <Chip icon="plus" label={t('add')} onPress={addBattery} />
+        ) : (
+          <Chip
+            label={t('common:more')}
+            spokenLabel={t('more')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+        {children}
+      </ChipRow>
+      <FleetPicker
+        kind="batteries"
+        isOpen={isPickerOpen}
+        isOffered={(battery) => !battery.archived && battery.id !== excludedId}
+        value={selectedIds[0]}
+        action={{ icon: 'plus', label: t('add'), onPress: addBattery }}
+        onSelect={(id) => !selectedIds.includes(id) && onToggle(id)}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  )
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react'
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
+import { useTranslation } from 'react-i18next'
+
+import { useListFleetWithTotalsQuery } from '../../../store/fleet'
+import { Fab, Screen } from '../../../ui'
+import { matchesQuery } from '../../../utils/text'
+import { useFullWidthList, useListPane } from '../../hooks/usePanes'
+import { useSelection } from '../../hooks/useSelection'
+import { useSkipWhenUnfocused } from '../../hooks/useSkipWhenUnfocused'
+import QueryResult from '../QueryResult'
+
+import { FLEET_KINDS } from './fleetKinds'
+import FleetList from './FleetList'
+import FleetListHeader from './FleetListHeader'
+import { sortFleet } from './sortFleet'
+import { useAddFleetRecord } from './useAddFleetRecord'
+
+const Tabs = createMaterialTopTabNavigator()
+const TAB_NAMES = ['active', 'archived']
+
+/** The Active and Archived lists of aircraft or batteries, with search, sort and multi-selection. */
+export default function FleetListScreen({ kind, sortOrders, rowComponent }) {
+  const { t } = useTranslation(kind)
+  const query = useListFleetWithTotalsQuery(kind, useSkipWhenUnfocused())
+  const selection = useSelection()
+  const addRecord = useAddFleetRecord(kind)
+  const { openId } = useListPane()
+  const [searchQuery, setSearchQuery] = useState('')
+  const [sortOrder, setSortOrder] = useState(sortOrders[0])
+  const records = query.data ?? []
+  useFullWidthList(query.data?.length === 0)
+
+  const { getName, describe } = FLEET_KINDS[kind]
+  const matches = sortFleet(records, sortOrder, getName).filter((record) =>
+    matchesQuery(
+      `${getName(record)}\n${describe(t, record)}\n${record.capacityMah ?? ''}\n${record.notes}`,
+      searchQuery,
+    ),
+  )
+  const recordsByTab = {
+    active: matches.filter((record) => !record.archived),
+    archived: matches.filter((record) => record.archived),
+  }
+
+  function renderHeader({ state, navigation }) {
+    return (
+      <FleetListHeader
+        kind={kind}
+        isLoaded={query.data !== undefined}
+        hasRecords={records.length > 0}
+        recordsByTab={recordsByTab}
+        tabName={TAB_NAMES[state.index]}
+        onSelectTab={(tabName) => navigation.navigate(tabName)}
+        selection={selection}
+        search={{ value: searchQuery, onChange: setSearchQuery }}
+        sort={{ orders: sortOrders, value: sortOrder, onChange: setSortOrder }}
+      />
+    )
+  }
+
+  return (
+    <Screen>
+      <Tabs.Navigator
+        tabBar={renderHeader}
+        backBehavior="none"
+        screenOptions={{ lazy: true }}
+        screenListeners={{ blur: selection.clear }}
+      >
+        {TAB_NAMES.map((tabName) => (
+          <Tabs.Screen key={tabName} name={tabName}>
+            {() => (
+              <QueryResult query={query}>
+                {() => (
+                  <FleetList
+                    kind={kind}
+                    tabName={tabName}
+                    records={recordsByTab[tabName]}
+                    rowComponent={rowComponent}
+                    selection={selection}
+                    searchQuery={searchQuery}
+                    onClearSearch={() => setSearchQuery('')}
+                    onAdd={addRecord}
+                  />
+                )}
+              </QueryResult>
+            )}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+      {!selection.isActive && records.some((record) => !record.archived) && (
+        <Fab label={t('add')} variant={openId ? 'tonal' : 'accent'} onPress={addRecord} />
+      )}
+    </Screen>
+  )
+}

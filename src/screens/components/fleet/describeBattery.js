@@ -1,0 +1,9 @@
+import { joinDetails } from '../../../utils/text'
+
+/** "LiPo · 2,200 mAh" */
+export function describeBattery(t, { chemistry, capacityMah }) {
+  return joinDetails(
+    t(`batteries:chemistries.${chemistry}`),
+    t('batteries:capacity', { capacityMah }),
+  )
+}

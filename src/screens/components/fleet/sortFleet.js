@@ -1,0 +1,18 @@
+import orderBy from 'lodash/orderBy'
+
+import { getNaturalSortKey } from '../../../utils/text'
+
+const DESCENDING_SORT_KEYS = {
+  name: () => 0,
+  lastFlown: (record) => record.lastFlownDate ?? '',
+  flightCount: (record) => record.flightCount,
+  totalTime: (record) => record.totalDurationSec,
+  cycleCount: (record) => record.cycleCount,
+  capacity: (record) => record.capacityMah,
+}
+
+/** Highest or latest first. Ties, and the order `name`, follow the names in natural order. */
+export function sortFleet(records, sortOrder, getName) {
+  const getNameKey = (record) => getNaturalSortKey(getName(record))
+  return orderBy(records, [DESCENDING_SORT_KEYS[sortOrder], getNameKey], ['desc', 'asc'])
+}
