@@ -1,0 +1,68 @@
+import { View } from 'react-native'
+import { useTranslation } from 'react-i18next'
+
+import { useServices } from '../../ServicesContext'
+import { SPACING, useStyles } from '../../styles'
+import { Button, Footer, ProgressDialog, useToast } from '../../ui'
+import { useProgress } from '../hooks/useProgress'
+
+/**
+ * Share and Save buttons that create a file, with progress, and hand it to the system.
+ *
+ * @param {object} props
+ * @param {(onProgress: Function) => Promise<object>} props.createFile Resolves an `OutputFile`.
+ * @param {(error: Error) => string} [props.describeError] The text of the error toast.
+ */
+export default function FileExportFooter({ createFile, progressTitle, describeError, disabled }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const { sharing } = useServices()
+  const showToast = useToast()
+  const { isRunning, fraction, runWithProgress } = useProgress()
+
+  async function exportFile(sendFile) {
+    try {
+      const file = await runWithProgress(createFile)
+      if (file) await sendFile(file)
+    } catch (error) {
+      showToast({ message: describeError?.(error) ?? t('fileExport.failed'), tone: 'error' })
+    }
+  }
+
+  // Sharing gets no such toast: on Android its success can mean only that a target was chosen.
+  async function saveFile(file) {
+    if ((await sharing.saveFile(file)) === 'completed')
+      showToast({ message: t('fileExport.saved') })
+  }
+
+  return (
+    <Footer>
+      <View style={styles.row}>
+        <Button
+          variant="tonal"
+          icon="content-save-outline"
+          label={t('save')}
+          disabled={disabled}
+          onPress={() => exportFile(saveFile)}
+          style={styles.button}
+        />
+        <Button
+          variant="accent"
+          icon="export-variant"
+          label={t('fileExport.share')}
+          disabled={disabled}
+          onPress={() => exportFile(sharing.shareFile)}
+          style={styles.button}
+        />
+      </View>
+      <ProgressDialog isOpen={isRunning} title={progressTitle} fraction={fraction} />
+    </Footer>
+  )
+}
+
+function createStyles() {
+  return {
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    button: { flexGrow: 1, minWidth: '40%', paddingHorizontal: SPACING.md },
+  }
+}
