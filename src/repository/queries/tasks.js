@@ -1,5 +1,5 @@
 import { AIRCRAFT_FLIGHT_COUNT, AIRCRAFT_LABEL_COLUMNS } from '../fragments'
-import { selectRow, selectRows } from '../sql'
+import { JSON_LIST, selectRow, selectRows } from '../sql'
 import { taskTable } from '../tables'
 
 const COLUMNS = `${taskTable.selectList}, ${AIRCRAFT_LABEL_COLUMNS}`
@@ -12,10 +12,19 @@ const FLIGHT_COUNTS = `WITH counts AS MATERIALIZED (
 
 export const { upsertRecord, deleteByIds } = taskTable
 
+function toTaskWithAircraft(row) {
+  return { ...taskTable.toRecord(row), isAircraftArchived: Boolean(row.isAircraftArchived) }
+}
+
+/** The task with its aircraft's labels, `isAircraftArchived` and `flightCount`. */
 export async function findById(connection, id) {
-  const sql = `SELECT ${COLUMNS} FROM ${TASKS_WITH_AIRCRAFT} WHERE tasks.id = ?`
-  const row = await selectRow(connection, sql, [id])
-  return row && taskTable.toRecord(row)
+  const row = await selectRow(
+    connection,
+    `SELECT ${COLUMNS}, archived AS isAircraftArchived, ${AIRCRAFT_FLIGHT_COUNT} AS flightCount
+    FROM ${TASKS_WITH_AIRCRAFT} WHERE tasks.id = ?`,
+    [id],
+  )
+  return row && toTaskWithAircraft(row)
 }
 
 /**
@@ -29,10 +38,7 @@ export async function listOpen(connection) {
     SELECT ${COLUMNS}, archived AS isAircraftArchived, flightCount
     FROM ${TASKS_WITH_AIRCRAFT} LEFT JOIN counts USING (aircraft_id) WHERE status = 'open'`,
   )
-  return rows.map((row) => ({
-    ...taskTable.toRecord(row),
-    isAircraftArchived: Boolean(row.isAircraftArchived),
-  }))
+  return rows.map(toTaskWithAircraft)
 }
 
 /** Only the fields that decide the group of each open task of an active aircraft. */
@@ -68,4 +74,13 @@ export async function listWithDateReminder(connection, fromDate) {
     [fromDate],
   )
   return rows.map(taskTable.toRecord)
+}
+
+/** Deletes the tasks that the repairs with `repairIds` completed. */
+export async function deleteCompletedBy(connection, repairIds) {
+  await connection.execute(
+    `DELETE FROM tasks
+    WHERE status = 'done' AND id IN (SELECT task_id FROM repairs WHERE repairs.id IN ${JSON_LIST})`,
+    [JSON.stringify(repairIds)],
+  )
 }

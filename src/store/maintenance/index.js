@@ -1,14 +1,37 @@
-import { getTaskGroup } from '../../domain/maintenance'
-import { api, defineQuery } from '../api'
+import { api, defineMutation, defineQuery, defineSnapshotQuery } from '../api'
 
-async function countDueTasks({ repository }, today) {
-  const tasks = await repository.tasks.listDueValues()
-  const isDue = (task) => getTaskGroup(task, { today, flightCount: task.flightCount }) === 'due'
-  return tasks.filter(isDue).length
-}
+import { countDueTasks, getMaintenanceDefaults, getTask, listMaintenance } from './maintenanceReads'
+import { deleteMaintenanceRecords, saveRepair } from './repairUseCases'
+import { completeTask, rescheduleTasks, saveTask } from './taskUseCases'
 
 export const maintenanceApi = api.injectEndpoints({
-  endpoints: (build) => ({ countDueTasks: defineQuery(build, countDueTasks) }),
+  endpoints: (build) => ({
+    countDueTasks: defineQuery(build, countDueTasks),
+    countAircraftFlights: defineQuery(build, ({ repository }, aircraftId) =>
+      repository.aircraft.countFlights(aircraftId),
+    ),
+    listMaintenance: defineQuery(build, listMaintenance),
+    getTask: defineQuery(build, getTask),
+    getRepair: defineQuery(build, ({ repository }, id) => repository.repairs.findById(id)),
+    getMaintenanceDefaults: defineSnapshotQuery(build, getMaintenanceDefaults),
+    saveTask: defineMutation(build, saveTask),
+    completeTask: defineMutation(build, completeTask),
+    rescheduleTasks: defineMutation(build, rescheduleTasks),
+    saveRepair: defineMutation(build, saveRepair),
+    deleteMaintenanceRecords: defineMutation(build, deleteMaintenanceRecords),
+  }),
 })
 
-export const { useCountDueTasksQuery } = maintenanceApi
+export const {
+  useCompleteTaskMutation,
+  useCountAircraftFlightsQuery,
+  useCountDueTasksQuery,
+  useDeleteMaintenanceRecordsMutation,
+  useGetMaintenanceDefaultsQuery,
+  useGetRepairQuery,
+  useGetTaskQuery,
+  useListMaintenanceQuery,
+  useRescheduleTasksMutation,
+  useSaveRepairMutation,
+  useSaveTaskMutation,
+} = maintenanceApi
