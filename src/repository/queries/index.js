@@ -2,6 +2,7 @@ import * as aircraft from './aircraft'
 import * as batteries from './batteries'
 import * as fleet from './fleet'
 import * as flights from './flights'
+import * as insights from './insights'
 import * as logbook from './logbook'
 import * as photos from './photos'
 import * as repairs from './repairs'
@@ -15,6 +16,7 @@ export const QUERY_MODULES = {
   batteries,
   fleet,
   flights,
+  insights,
   logbook,
   photos,
   repairs,

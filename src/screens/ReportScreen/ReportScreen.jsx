@@ -1,3 +1,51 @@
-export default function ReportScreen() {
-  return null
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { ALL_TIME, DEFAULT_PERIOD } from '../../domain/insights'
+import { useListFlownYearsQuery } from '../../store/insights'
+import { selectIsPremium } from '../../store/premium'
+import { useGetReportQuery } from '../../store/report'
+import { Header, Screen } from '../../ui'
+import LockedFeature from '../components/premium/LockedFeature'
+import QueryResult, { combineQueries } from '../components/QueryResult'
+import { useBackAction } from '../hooks/useBackAction'
+import { useSkipWhenUnfocused } from '../hooks/useSkipWhenUnfocused'
+
+import ReportBody from './components/ReportBody'
+
+function getInitialScope({ aircraftId = null, period } = {}) {
+  return { aircraftId, period: period ?? (aircraftId ? ALL_TIME : DEFAULT_PERIOD) }
+}
+
+/** Takes the optional params `aircraftId` and `period`. */
+export default function ReportScreen({ route }) {
+  const { t } = useTranslation('report')
+  const backAction = useBackAction()
+  const isPremium = useSelector(selectIsPremium)
+  const [scope, setScope] = useState(getInitialScope(route.params))
+  const queryOptions = { skip: useSkipWhenUnfocused().skip || !isPremium }
+  const reportQuery = useGetReportQuery(scope, queryOptions)
+  const yearsQuery = useListFlownYearsQuery(undefined, queryOptions)
+
+  return (
+    <Screen>
+      <Header title={t('title')} leading={backAction} />
+      {isPremium ? (
+        <QueryResult query={combineQueries(reportQuery, yearsQuery)}>
+          {([report, years]) => (
+            <ReportBody
+              report={report}
+              years={years}
+              scope={scope}
+              isStale={reportQuery.isFetching}
+              onScopeChange={setScope}
+            />
+          )}
+        </QueryResult>
+      ) : (
+        <LockedFeature feature="report" icon="file-pdf-box" />
+      )}
+    </Screen>
+  )
 }

@@ -1,0 +1,55 @@
+import { formatDuration } from '../../domain/duration'
+import { getAverageDurationSec } from '../../domain/flights'
+import { joinDetails } from '../../utils/text'
+
+import { renderNote } from './elements'
+import { hasStartingTotals } from './fleetSections'
+import { renderHtml } from './html'
+
+export function getTitle({ isSingleAircraft, aircraft }, { t }) {
+  return isSingleAircraft ? aircraft[0].name : t('report:document.title')
+}
+
+function describePeriod({ fromDate, toDate }, { t, formatters: { formatDate } }) {
+  return fromDate ? `${formatDate(fromDate)} – ${formatDate(toDate)}` : t('report:document.allTime')
+}
+
+export function renderHeader(report, localization) {
+  const { t, formatters } = localization
+  const subject = report.isSingleAircraft
+    ? t(`aircraft:types.${report.aircraft[0].type}`)
+    : t('report:allAircraft')
+
+  return renderHtml`<header>
+    <div class="top">
+      <span class="brand">${t('common:appName')}</span>
+      <span>${t('report:document.createdOn', { date: formatters.formatDate(report.today) })}</span>
+    </div>
+    <h1>${getTitle(report, localization)}</h1>
+    <p>${joinDetails(subject, describePeriod(report.insights.filter, localization))}</p>
+  </header>`
+}
+
+export function renderTotals({ insights, aircraft }, { t, formatters: { formatNumber } }) {
+  const { totals, longestFlight } = insights
+  const { flightCount, totalDurationSec, dayCount } = totals
+  const figures = [
+    [formatNumber(flightCount), t('insights:stats.flights', { count: flightCount })],
+    [formatDuration(totalDurationSec), t('insights:stats.airTime')],
+    [formatNumber(dayCount), t('insights:stats.flyingDays', { count: dayCount })],
+    [formatDuration(getAverageDurationSec(totals)), t('report:totals.average')],
+    [formatDuration(longestFlight?.durationSec ?? 0), t('report:totals.longest')],
+  ].map(([value, label]) => renderHtml`<div><strong>${value}</strong>${label}</div>`)
+
+  return renderHtml`<div class="totals">${figures}</div>
+    ${aircraft.some(hasStartingTotals) && renderNote(t('report:totals.loggedOnly'))}`
+}
+
+export function renderCharts({ charts }) {
+  if (charts.length === 0) return null
+  const renderChart = ({ title, imageUri }) =>
+    renderHtml`<figure><h3>${title}</h3><img alt="${title}" src="${imageUri}"></figure>`
+  const renderColumn = (columnIndex) =>
+    renderHtml`<div>${charts.filter((_, index) => index % 2 === columnIndex).map(renderChart)}</div>`
+  return renderHtml`<div class="charts">${renderColumn(0)}${renderColumn(1)}</div>`
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next'
+
+import { ALL_TIME, DEFAULT_PERIOD } from '../../../domain/insights'
+import { Chip, ChipRow } from '../../../ui'
+
+/** Selects a `Period`: the last 12 months, all time, or one of `years`. */
+export default function PeriodChips({ years, value, onChange, style }) {
+  const { t } = useTranslation('insights')
+  return (
+    <ChipRow style={style}>
+      {[DEFAULT_PERIOD, ALL_TIME, ...years].map((period) => (
+        <Chip
+          key={period}
+          role="radio"
+          icon={null}
+          label={typeof period === 'number' ? String(period) : t(`periods.${period}`)}
+          isSelected={period === value}
+          onPress={() => onChange(period)}
+        />
+      ))}
+    </ChipRow>
+  )
+}
