@@ -1,3 +1,6 @@
+import groupBy from 'lodash/groupBy'
+
+import { selectRow, selectRows } from '../sql'
 import {
   aircraftTable,
   batteryTable,
@@ -21,6 +24,7 @@ import {
 
 // A table precedes the tables that it references.
 const DELETE_ORDER = ['photos', 'repairs', 'tasks', 'flights', 'batteries', 'aircraft']
+const ROWS_PER_READ = 500
 
 function listOwnedPhotos({ aircraft, flights, photos }) {
   const photosById = new Map(photos.map((photo) => [photo.id, photo]))
@@ -49,4 +53,61 @@ export async function replaceAll(connection, logbook, onProgress) {
   await taskTable.insertRecords(connection, logbook.tasks)
   await repairTable.insertRecords(connection, logbook.repairs)
   await photoTable.insertRecords(connection, listOwnedPhotos(logbook))
+}
+
+/** @returns {Promise<Record<keyof Logbook, number>>} */
+export function countRecords(connection) {
+  const columns = DELETE_ORDER.map((table) => `(SELECT COUNT(*) FROM ${table}) AS ${table}`)
+  return selectRow(connection, `SELECT ${columns}`)
+}
+
+// Paged, because converting one large result to JavaScript objects would block the thread.
+async function readRecords(connection, tableName, { selectList, toRecord }, onRecordCount) {
+  const sql = `SELECT rowid AS rowId, ${selectList} FROM ${tableName}
+    WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_READ}`
+  const records = []
+  let lastRowId = 0
+  let rows
+  do {
+    rows = await selectRows(connection, sql, [lastRowId])
+    for (const { rowId, ...row } of rows) {
+      records.push(toRecord(row))
+      lastRowId = rowId
+    }
+    onRecordCount?.(records.length)
+  } while (rows.length === ROWS_PER_READ)
+  return records
+}
+
+async function assignPhotoIds(connection, owners, ownerColumn) {
+  const photos = await selectRows(
+    connection,
+    `SELECT id, ${ownerColumn} AS ownerId FROM photos
+    WHERE ${ownerColumn} IS NOT NULL ORDER BY sort_index`,
+  )
+  const photosByOwnerId = groupBy(photos, 'ownerId')
+  for (const owner of owners) owner.photoIds = photosByOwnerId[owner.id]?.map(({ id }) => id) ?? []
+}
+
+/**
+ * Every record, in insertion order. Runs several statements: call it in a transaction.
+ *
+ * @param {(fraction: number) => void} [onProgress]
+ * @returns {Promise<Logbook>}
+ */
+export async function readAll(connection, onProgress) {
+  const counts = await countRecords(connection)
+  const logbook = {
+    aircraft: await readRecords(connection, 'aircraft', aircraftTable),
+    batteries: await readRecords(connection, 'batteries', batteryTable),
+    flights: await readRecords(connection, 'flights', flightTable, (flightCount) =>
+      onProgress?.(flightCount / Math.max(counts.flights, 1)),
+    ),
+    tasks: await readRecords(connection, 'tasks', taskTable),
+    repairs: await readRecords(connection, 'repairs', repairTable),
+    photos: await readRecords(connection, 'photos', photoTable),
+  }
+  await assignPhotoIds(connection, logbook.aircraft, 'aircraft_id')
+  await assignPhotoIds(connection, logbook.flights, 'flight_id')
+  return logbook
 }

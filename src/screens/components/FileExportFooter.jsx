@@ -1,24 +1,29 @@
 import { View } from 'react-native'
+import { usePreventRemove } from '@react-navigation/native'
+import noop from 'lodash/noop'
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '../../ServicesContext'
 import { SPACING, useStyles } from '../../styles'
 import { Button, Footer, ProgressDialog, useToast } from '../../ui'
+import { ignoreError } from '../../utils/async'
 import { useProgress } from '../hooks/useProgress'
 
 /**
  * Share and Save buttons that create a file, with progress, and hand it to the system.
  *
  * @param {object} props
- * @param {(onProgress: Function) => Promise<object>} props.createFile Resolves an `OutputFile`.
+ * @param {(onProgress: Function) => Promise<object>} props.createFile Resolves a new
+ *   `OutputFile` on each call.
  * @param {(error: Error) => string} [props.describeError] The text of the error toast.
  */
 export default function FileExportFooter({ createFile, progressTitle, describeError, disabled }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
-  const { sharing } = useServices()
+  const { files, sharing } = useServices()
   const showToast = useToast()
   const { isRunning, fraction, runWithProgress } = useProgress()
+  usePreventRemove(isRunning, noop)
 
   async function exportFile(sendFile) {
     try {
@@ -29,10 +34,15 @@ export default function FileExportFooter({ createFile, progressTitle, describeEr
     }
   }
 
-  // Sharing gets no such toast: on Android its success can mean only that a target was chosen.
+  // Sharing gets no toast and keeps its file: on Android, its success can mean only that a target
+  // was chosen, and that target reads the file later.
   async function saveFile(file) {
-    if ((await sharing.saveFile(file)) === 'completed')
-      showToast({ message: t('fileExport.saved') })
+    try {
+      const status = await sharing.saveFile(file)
+      if (status === 'completed') showToast({ message: t('fileExport.saved') })
+    } finally {
+      await files.remove(file.path).catch(ignoreError)
+    }
   }
 
   return (

@@ -1,0 +1,3 @@
+export function hasRecords(recordCounts) {
+  return Object.values(recordCounts).some((count) => count > 0)
+}

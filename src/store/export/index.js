@@ -1,0 +1,2 @@
+export { createOutputFile } from './createOutputFile'
+export { exportCsv } from './exportCsv'
