@@ -8,6 +8,7 @@ import { addDays, countDaysBetween } from './time'
  * @typedef {{ today: string, flightCount: number }} TaskReference
  */
 
+export const REMINDER_TIME = '09:00:00'
 export const OPEN_TASK_GROUPS = ['due', 'upcoming', 'later', 'archived']
 
 const UPCOMING_WINDOW = { date: 7, flights: 3 }

@@ -12,6 +12,8 @@ export const maintenanceApi = api.injectEndpoints({
     ),
     listMaintenance: defineQuery(build, listMaintenance),
     getTask: defineQuery(build, getTask),
+    // A form reads its initial values once, so it must not start from a stale cached flight count.
+    getTaskSnapshot: defineSnapshotQuery(build, getTask),
     getRepair: defineQuery(build, ({ repository }, id) => repository.repairs.findById(id)),
     getMaintenanceDefaults: defineSnapshotQuery(build, getMaintenanceDefaults),
     saveTask: defineMutation(build, saveTask),
@@ -30,6 +32,7 @@ export const {
   useGetMaintenanceDefaultsQuery,
   useGetRepairQuery,
   useGetTaskQuery,
+  useGetTaskSnapshotQuery,
   useListMaintenanceQuery,
   useRescheduleTasksMutation,
   useSaveRepairMutation,

@@ -1,8 +1,8 @@
+import { REMINDER_TIME } from '../../domain/maintenance'
 import { getToday, toDeviceDate } from '../../domain/time'
 import { selectIsPremium } from '../premium'
 import { getLocalization } from '../settings'
 
-const REMINDER_TIME = '09:00:00'
 // iOS keeps at most 64 pending notifications.
 const MAX_SCHEDULED_COUNT = 60
 
