@@ -49,13 +49,14 @@ export const aircraftFormSchema = v.pipe(
     startingFlightCount: createCountInputSchema(MAX_FLIGHT_COUNT),
     startingHours: createCountInputSchema(MAX_STARTING_HOURS),
     startingMinutes: createCountInputSchema(59),
-    // Not an input: it preserves the seconds that an import has left in the starting time.
-    startingSeconds: v.number(),
+    startingDurationSec: aircraft.startingDurationSec,
   }),
-  v.transform(({ startingHours, startingMinutes, startingSeconds, ...values }) => ({
-    ...values,
-    startingDurationSec: startingHours * 3600 + startingMinutes * 60 + startingSeconds,
-  })),
+  // An import can leave seconds, which have no input. They last until the time is edited.
+  v.transform(({ startingHours, startingMinutes, ...values }) => {
+    const minuteCount = startingHours * 60 + startingMinutes
+    const isEdited = minuteCount !== Math.floor(values.startingDurationSec / 60)
+    return isEdited ? { ...values, startingDurationSec: minuteCount * 60 } : values
+  }),
 )
 
 /** The pilot types the total cycles. The output is the offset: the total minus the linked flights. */

@@ -46,3 +46,20 @@ export async function captureBatteryDetail({ t, openApp, openTab, press, fill, c
   await press(t('edit'))
   await capture('battery-form')
 }
+
+export async function captureNewBattery({ t, openApp, openTab, press, fill, capture }) {
+  await openApp()
+  await openTab('Batteries')
+  await press(t('batteries:add'))
+  await press(t('batteries:form.save'))
+  await capture('battery-form-errors')
+  await fill(t('batteries:form.label'), '4S #1')
+  await fill(t('batteries:form.cells'), '4')
+  await fill(t('batteries:form.capacity'), '2200')
+  await press(t('batteries:form.save'))
+  await press(/^4S #1, /)
+  await capture('battery-detail-unflown')
+  await press(t('ui:moreOptions'))
+  await press(t('delete'))
+  await capture('battery-delete')
+}

@@ -29,7 +29,7 @@ export async function listAll(connection) {
 
 /**
  * All aircraft, or the one with `id`, with `flightCount` and `totalDurationSec` (both include the
- * starting totals), `firstFlownDate` and `lastFlownDate`.
+ * starting totals), `firstFlownDate`, `lastFlownDate` and `lastFlownAtMs` (0 without flights).
  */
 export async function listWithTotals(connection, id) {
   const rows = await selectRows(
@@ -39,7 +39,8 @@ export async function listWithTotals(connection, id) {
       starting_duration_sec + IFNULL(totals.totalDurationSec, 0) AS totalDurationSec,
       (SELECT local_date FROM flights WHERE aircraft_id = aircraft.id
         ORDER BY started_at_ms LIMIT 1) AS firstFlownDate,
-      totals.lastFlownDate
+      totals.lastFlownDate,
+      IFNULL(${LAST_FLOWN_AT_MS}, 0) AS lastFlownAtMs
     FROM aircraft
     LEFT JOIN (${buildGroupTotalsSql('aircraft_id', id ? 'aircraft_id = ?1' : 'TRUE')}) AS totals
       USING (id)

@@ -4,6 +4,9 @@ import { batteryTable } from '../tables'
 
 const COLUMNS = batteryTable.selectList
 const BATTERY_ID_COLUMNS = ['battery_id', 'second_battery_id']
+const LAST_FLOWN_AT_MS = `MAX(${BATTERY_ID_COLUMNS.map(
+  (column) => `(SELECT IFNULL(MAX(started_at_ms), 0) FROM flights WHERE ${column} = batteries.id)`,
+)})`
 // Bounds the cost of listSuggested, whatever the length of the aircraft's history.
 const RECENT_FLIGHT_COUNT = 200
 
@@ -24,8 +27,8 @@ export function listActiveIds(connection) {
 }
 
 /**
- * All batteries, or the one with `id`, with `flightCount`, `totalDurationSec`, `cycleCount` and
- * `lastFlownDate`.
+ * All batteries, or the one with `id`, with `flightCount`, `totalDurationSec`, `cycleCount`,
+ * `lastFlownDate` and `lastFlownAtMs` (0 without flights).
  */
 export async function listWithTotals(connection, id) {
   const totalsSql = BATTERY_ID_COLUMNS.map((column) =>
@@ -37,7 +40,8 @@ export async function listWithTotals(connection, id) {
       IFNULL(SUM(totals.flightCount), 0) AS flightCount,
       IFNULL(SUM(totals.totalDurationSec), 0) AS totalDurationSec,
       IFNULL(SUM(totals.flightCount), 0) + cycle_offset AS cycleCount,
-      MAX(totals.lastFlownDate) AS lastFlownDate
+      MAX(totals.lastFlownDate) AS lastFlownDate,
+      ${LAST_FLOWN_AT_MS} AS lastFlownAtMs
     FROM batteries LEFT JOIN (${totalsSql}) AS totals USING (id)
     WHERE ${id ? 'batteries.id = ?1' : 'TRUE'}
     GROUP BY batteries.id`,

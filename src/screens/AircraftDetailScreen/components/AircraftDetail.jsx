@@ -20,7 +20,7 @@ export default function AircraftDetail({ aircraft }) {
   const navigation = useNavigation()
   const { formatDate, formatSpokenDuration } = useFormatters()
   const { buildCountStat, buildDurationStat } = useStatBuilders()
-  const { actions, ...headerProps } = useFleetDetailHeader('aircraft', aircraft)
+  const { actions, menuItems, ...headerProps } = useFleetDetailHeader('aircraft', aircraft)
   const photoUri = usePhotoUri({ path: aircraft.photoPath })
 
   const {
@@ -46,12 +46,18 @@ export default function AircraftDetail({ aircraft }) {
     label: t('viewPhoto'),
     onPress: () => navigation.navigate('PhotoViewer', { photos, initialIndex: 0 }),
   }
+  const reportMenuItem = {
+    icon: 'file-pdf-box',
+    label: t('report'),
+    onPress: () => navigation.navigate('Report', { aircraftId: id }),
+  }
 
   return (
     <Screen>
       <DetailHeader
         {...headerProps}
         actions={photos.length > 0 ? [viewPhotoAction, ...actions] : actions}
+        menuItems={[reportMenuItem, ...menuItems]}
         subtitle={joinDetails(t(`types.${aircraft.type}`), firstFlight)}
         backgroundImageUri={photoUri}
         stats={[

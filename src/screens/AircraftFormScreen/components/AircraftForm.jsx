@@ -17,7 +17,8 @@ import AircraftTypeField from './AircraftTypeField'
 import StartingTotalsFields from './StartingTotalsFields'
 
 function toFormValues(aircraft) {
-  const { hours, minutes, seconds } = splitDuration(aircraft.startingDurationSec ?? 0)
+  const startingDurationSec = aircraft.startingDurationSec ?? 0
+  const { hours, minutes } = splitDuration(startingDurationSec)
   return {
     name: aircraft.name ?? '',
     type: aircraft.type ?? 'airplane',
@@ -27,7 +28,7 @@ function toFormValues(aircraft) {
     startingFlightCount: String(aircraft.startingFlightCount || ''),
     startingHours: String(hours || ''),
     startingMinutes: String(minutes || ''),
-    startingSeconds: seconds,
+    startingDurationSec,
   }
 }
 

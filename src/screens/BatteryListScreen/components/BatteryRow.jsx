@@ -5,7 +5,7 @@ import { useFormatters } from '../../../i18n'
 import { CountPill } from '../../../ui'
 import { joinSpokenParts } from '../../../utils/text'
 import BatteryAvatar from '../../components/fleet/BatteryAvatar'
-import { describeBattery } from '../../components/fleet/describeBattery'
+import { describeBattery, formatCellCount } from '../../components/fleet/describeBattery'
 import RecordRow from '../../components/RecordRow'
 
 function BatteryRow({ record: battery, today, ...rowProps }) {
@@ -22,7 +22,7 @@ function BatteryRow({ record: battery, today, ...rowProps }) {
   return (
     <RecordRow
       id={battery.id}
-      label={joinSpokenParts(label, subtitle, cycles, lastFlown)}
+      label={joinSpokenParts(label, formatCellCount(battery), subtitle, cycles, lastFlown)}
       leading={<BatteryAvatar battery={battery} />}
       title={label}
       subtitle={subtitle}

@@ -1,5 +1,7 @@
 import { Avatar } from '../../../ui'
 
+import { formatCellCount } from './describeBattery'
+
 export default function BatteryAvatar({ battery, size }) {
-  return <Avatar label={`${battery.cells}S`} size={size} />
+  return <Avatar label={formatCellCount(battery)} size={size} />
 }

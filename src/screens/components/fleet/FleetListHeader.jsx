@@ -44,7 +44,7 @@ export default function FleetListHeader({
   return (
     <ListHeader
       title={t('title')}
-      actions={hasRecords ? [searchAction, sortAction] : []}
+      actions={hasRecords || isSearchOpen ? [searchAction, sortAction] : []}
       canSelect={hasRecords}
       selection={selection}
       selectedCount={selectedRecords.length}

@@ -31,16 +31,19 @@ export default function FleetListScreen({ kind, sortOrders, rowComponent }) {
   const records = query.data ?? []
   useFullWidthList(query.data?.length === 0)
 
-  const { getName, describe } = FLEET_KINDS[kind]
+  const { getName, listSearchTexts } = FLEET_KINDS[kind]
   const matches = sortFleet(records, sortOrder, getName).filter((record) =>
-    matchesQuery(
-      `${getName(record)}\n${describe(t, record)}\n${record.capacityMah ?? ''}\n${record.notes}`,
-      searchQuery,
-    ),
+    listSearchTexts(t, record).some((text) => matchesQuery(text, searchQuery)),
   )
   const recordsByTab = {
     active: matches.filter((record) => !record.archived),
     archived: matches.filter((record) => record.archived),
+  }
+
+  // "Select all" covers the current matches, and must not extend to those of another query.
+  function changeSearchQuery(nextQuery) {
+    selection.clear()
+    setSearchQuery(nextQuery)
   }
 
   function renderHeader({ state, navigation }) {
@@ -53,7 +56,7 @@ export default function FleetListScreen({ kind, sortOrders, rowComponent }) {
         tabName={TAB_NAMES[state.index]}
         onSelectTab={(tabName) => navigation.navigate(tabName)}
         selection={selection}
-        search={{ value: searchQuery, onChange: setSearchQuery }}
+        search={{ value: searchQuery, onChange: changeSearchQuery }}
         sort={{ orders: sortOrders, value: sortOrder, onChange: setSortOrder }}
       />
     )
@@ -64,7 +67,7 @@ export default function FleetListScreen({ kind, sortOrders, rowComponent }) {
       <Tabs.Navigator
         tabBar={renderHeader}
         backBehavior="none"
-        screenOptions={{ lazy: true }}
+        screenOptions={{ lazy: true, swipeEnabled: !selection.isActive }}
         screenListeners={{ blur: selection.clear }}
       >
         {TAB_NAMES.map((tabName) => (
@@ -73,13 +76,15 @@ export default function FleetListScreen({ kind, sortOrders, rowComponent }) {
               <QueryResult query={query}>
                 {() => (
                   <FleetList
+                    // The key scrolls the list back to its first row.
+                    key={sortOrder}
                     kind={kind}
                     tabName={tabName}
                     records={recordsByTab[tabName]}
                     rowComponent={rowComponent}
                     selection={selection}
                     searchQuery={searchQuery}
-                    onClearSearch={() => setSearchQuery('')}
+                    onClearSearch={() => changeSearchQuery('')}
                     onAdd={addRecord}
                   />
                 )}

@@ -4,7 +4,7 @@ import { getNaturalSortKey } from '../../../utils/text'
 
 const DESCENDING_SORT_KEYS = {
   name: () => 0,
-  lastFlown: (record) => record.lastFlownDate ?? '',
+  lastFlown: (record) => record.lastFlownAtMs,
   flightCount: (record) => record.flightCount,
   totalTime: (record) => record.totalDurationSec,
   cycleCount: (record) => record.cycleCount,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { useFormatters } from '../../../i18n'
 import {
   useDeleteFleetRecordsMutation,
   useLazyPreviewFleetDeletionQuery,
@@ -16,6 +17,7 @@ const getId = (record) => record.id
 /** Archives and deletes aircraft or batteries, with the confirmations and toasts. */
 export function useFleetActions(kind) {
   const { t } = useTranslation(kind)
+  const { formatDate } = useFormatters()
   const confirm = useConfirm()
   const showToast = useToast()
   const runWrite = useWrite()
@@ -52,7 +54,8 @@ export function useFleetActions(kind) {
 
   function describeDependents(key, dependents) {
     if (dependents.length === 0) return null
-    const titles = dependents.map((dependent) => dependent.title).filter(Boolean)
+    // Only a repair can lack a title.
+    const titles = dependents.map(({ title, date }) => title || formatDate(date))
     return t(key, { count: dependents.length, names: listNames(t, titles) })
   }
 
