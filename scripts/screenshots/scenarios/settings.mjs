@@ -25,3 +25,32 @@ export async function captureLimitSheet({ t, openApp, openTab, press, capture })
   await press(t('aircraft:add'))
   await capture('premium-limit-sheet')
 }
+
+export async function captureSlowStore({ t, openApp, press, capture }) {
+  await openApp('billing=slow')
+  await press(t('settings:title'))
+  await press(t('premium:buy'))
+  await capture('settings-buying')
+  await press(t('premium:status.free.title'))
+  await press(new RegExp(`^${t('premium:unlock')}`))
+  await capture('premium-buying')
+}
+
+export async function capturePendingPurchase({ t, openApp, press, capture }) {
+  await openApp('billing=pending')
+  await press(t('settings:title'))
+  await press(t('premium:restore'))
+  await capture('settings-nothing-to-restore')
+  await press(t('premium:buy'))
+  await capture('settings-pending')
+  await press(t('premium:status.free.title'))
+  await capture('premium-pending')
+}
+
+export async function captureRefund({ t, openApp, press, capture }) {
+  await openApp('sample=demo')
+  await press(t('settings:title'))
+  await capture('settings-unlocked')
+  await openApp('sample=demo&billing=refunded')
+  await capture('premium-refunded')
+}

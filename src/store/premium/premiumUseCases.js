@@ -36,23 +36,23 @@ export async function checkEntitlement(context) {
   if (!isOutdated) await applyBillingResult(context, result)
 }
 
-/** The timeout ends only the wait: a result that arrives later is still applied. */
-function waitForStoreStatus(context, request) {
-  const status = request.then(async (result) => {
-    await applyBillingResult(context, result)
-    return result.status
-  })
-  return raceWithTimeout(status, STORE_TIMEOUT_MS, 'timeout')
+/** The timeout cancels nothing: a user can spend longer than that in the store's own sheet. */
+async function waitForStoreStatus(context, request, onTimeout) {
+  const timeoutId = setTimeout(() => onTimeout?.(), STORE_TIMEOUT_MS)
+  const result = await request
+  clearTimeout(timeoutId)
+  await applyBillingResult(context, result)
+  return result.status
 }
 
-/** Resolves the store's status, or `timeout`. */
-export function buyPremium(context) {
-  return waitForStoreStatus(context, context.services.billing.buy())
+/** Resolves the store's status, however late. Calls `onTimeout` after `STORE_TIMEOUT_MS`. */
+export function buyPremium(context, onTimeout) {
+  return waitForStoreStatus(context, context.services.billing.buy(), onTimeout)
 }
 
-/** Resolves the store's status, or `timeout`. */
-export function restorePurchase(context) {
-  return waitForStoreStatus(context, context.services.billing.restore())
+/** Has the result and the timeout of `buyPremium`. */
+export function restorePurchase(context, onTimeout) {
+  return waitForStoreStatus(context, context.services.billing.restore(), onTimeout)
 }
 
 /** The store's localized price, or null if the store does not answer. */

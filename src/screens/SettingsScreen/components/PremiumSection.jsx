@@ -37,17 +37,18 @@ export default function PremiumSection() {
           {...getRequestProps('buy')}
         />
       )}
+      {/* Between both rows, so that it is on screen whichever one was pressed. */}
+      {notice && <Banner {...notice} style={styles.notice} />}
       <SettingRow
         icon="restore"
         title={t('restore')}
         onPress={restore}
         {...getRequestProps('restore')}
       />
-      {notice && <Banner {...notice} style={styles.notice} />}
     </>
   )
 }
 
 function createStyles() {
-  return { notice: { margin: SPACING.lg, marginBottom: 0 } }
+  return { notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm } }
 }

@@ -4,7 +4,7 @@ import { useStore } from 'react-redux'
 import { selectIsPremium } from '../../../store/premium'
 
 import PremiumSheet from './PremiumSheet'
-import { useRefundToast } from './useRefundToast'
+import { useEntitlementToasts } from './useEntitlementToasts'
 
 const PremiumGateContext = createContext(null)
 
@@ -20,7 +20,7 @@ export default function PremiumGateProvider({ children }) {
   const store = useStore()
   // `feature` outlives `resolve`, so that the sheet keeps its text while it closes.
   const [{ feature, resolve }, setRequest] = useState({})
-  useRefundToast()
+  useEntitlementToasts()
 
   const requirePremium = useCallback(
     async (requestedFeature) => {

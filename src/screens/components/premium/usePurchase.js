@@ -12,11 +12,12 @@ import {
 } from '../../../store/premium'
 import { useToast } from '../../../ui'
 
-const FAILURE_NOTICES = { unavailable: 'unavailable', timeout: 'unavailable' }
+// StoreKit reports `pending` only in its reply, so the next entitlement check must not end that notice.
+const SHARED_NOTICES = { unavailable: 'unavailable', pending: 'pending' }
 /** The key of `premium:notices` for each request and store status. */
 const NOTICES = {
-  buy: { ...FAILURE_NOTICES, cancelled: 'cancelled', notOwned: 'cancelled' },
-  restore: { ...FAILURE_NOTICES, notOwned: 'nothingToRestore' },
+  buy: { ...SHARED_NOTICES, cancelled: 'cancelled', notOwned: 'cancelled' },
+  restore: { ...SHARED_NOTICES, notOwned: 'nothingToRestore' },
 }
 
 /**
@@ -34,20 +35,21 @@ export function usePurchase() {
 
   async function sendRequest(request) {
     if (activeRequest) return
+    function showOutcome(status) {
+      setState({
+        activeRequest: null,
+        outcome: { noticeKey: NOTICES[request][status], wasPremium: isPremium },
+      })
+    }
+
     setState({ activeRequest: request })
-    const status = await requests[request]()
-    setState({ activeRequest: null, outcome: { request, status } })
+    const status = await requests[request](() => showOutcome('unavailable'))
+    showOutcome(status)
     if (status === 'owned') showToast({ message: t(`success.${request}`) })
   }
 
-  function getNoticeKey() {
-    // A purchase that completes after the timeout makes its failure notice obsolete.
-    const isObsolete = isPremium && outcome?.request === 'buy'
-    const outcomeKey = outcome && !isObsolete && NOTICES[outcome.request][outcome.status]
-    return outcomeKey || (isPending && 'pending')
-  }
-
-  const noticeKey = getNoticeKey()
+  const isUnlockedSinceOutcome = isPremium && !outcome?.wasPremium
+  const noticeKey = !isUnlockedSinceOutcome && (outcome?.noticeKey || (isPending && 'pending'))
   return {
     price,
     activeRequest,
