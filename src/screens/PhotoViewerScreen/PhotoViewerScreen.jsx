@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useLayoutEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ThemeProvider } from '../../styles'
@@ -12,6 +12,9 @@ export default function PhotoViewerScreen({ navigation, route }) {
   const { photos, initialIndex } = route.params
   const [index, setIndex] = useState(initialIndex)
   const photo = photos[index]
+
+  // On iOS a swipe to the previous photo would also start the stack's back gesture.
+  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation])
 
   function showAdjacentPhoto(offset) {
     if (photos[index + offset]) setIndex(index + offset)

@@ -7,49 +7,77 @@ import {
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import { clampTranslation, getContainedSize, getZoomedTranslation } from './zoomGeometry'
+
 const MAX_SCALE = 5
 const DOUBLE_TAP_SCALE = 2.5
 const MIN_SWIPE_DISTANCE = 60
+// A tap has no distance limit by default, so two quick drags would count as a double tap.
+const MAX_TAP_DISTANCE = 32
 
 /**
- * Pinch or double-tap zooms, and dragging pans a zoomed photo within `frame`. At the original size,
- * a horizontal swipe calls `onSwipe` with 1 for the next photo or -1 for the previous one.
+ * Pinch or double-tap zooms at the fingers, and dragging pans a zoomed `photo` within `frame`. At
+ * the original size, a swipe calls `onSwipe` with 1 for the next photo or -1 for the previous one.
  */
-export function useZoomGesture(frame, onSwipe) {
+export function useZoomGesture(photo, frame, onSwipe) {
   const scale = useSharedValue(1)
   const translateX = useSharedValue(0)
   const translateY = useSharedValue(0)
+  const photoSize = getContainedSize(photo, frame)
 
-  function moveWithinFrame(changeX, changeY) {
+  function clampToFrame(x, y, photoScale) {
     'worklet'
-    const maxX = (frame.width * (scale.get() - 1)) / 2
-    const maxY = (frame.height * (scale.get() - 1)) / 2
-    translateX.set(clamp(translateX.get() + changeX, -maxX, maxX))
-    translateY.set(clamp(translateY.get() + changeY, -maxY, maxY))
+    return {
+      x: clampTranslation(x, photoSize.width * photoScale, frame.width),
+      y: clampTranslation(y, photoSize.height * photoScale, frame.height),
+    }
+  }
+
+  function getTranslationAtScale(nextScale, focalX, focalY) {
+    'worklet'
+    const scaleChange = nextScale / scale.get()
+    return clampToFrame(
+      getZoomedTranslation(translateX.get(), scaleChange, focalX, frame.width),
+      getZoomedTranslation(translateY.get(), scaleChange, focalY, frame.height),
+      nextScale,
+    )
   }
 
   const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange }) => {
-      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE))
-      moveWithinFrame(0, 0)
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
+      const nextScale = clamp(scale.get() * scaleChange, 1, MAX_SCALE)
+      const { x, y } = getTranslationAtScale(nextScale, focalX, focalY)
+      scale.set(nextScale)
+      translateX.set(x)
+      translateY.set(y)
     },
   })
   const pan = usePanGesture({
-    maxPointers: 1,
+    averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
-      moveWithinFrame(changeX, changeY)
+      const draggedX = translateX.get() + changeX
+      const { x, y } = clampToFrame(draggedX, translateY.get() + changeY, scale.get())
+      translateX.set(scale.get() === 1 ? draggedX : x)
+      translateY.set(y)
     },
-    onDeactivate: ({ translationX }) => {
-      const isSwipe = scale.get() === 1 && Math.abs(translationX) >= MIN_SWIPE_DISTANCE
-      if (isSwipe) scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1)
+    onDeactivate: ({ canceled }) => {
+      if (scale.get() !== 1) return
+      const distance = translateX.get()
+      if (!canceled && Math.abs(distance) >= MIN_SWIPE_DISTANCE) {
+        scheduleOnRN(onSwipe, distance < 0 ? 1 : -1)
+      }
+      translateX.set(withTiming(0))
     },
   })
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
-    onActivate: () => {
-      scale.set(withTiming(scale.get() === 1 ? DOUBLE_TAP_SCALE : 1))
-      translateX.set(withTiming(0))
-      translateY.set(withTiming(0))
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: (tap) => {
+      const nextScale = scale.get() === 1 ? DOUBLE_TAP_SCALE : 1
+      const { x, y } = getTranslationAtScale(nextScale, tap.x, tap.y)
+      scale.set(withTiming(nextScale))
+      translateX.set(withTiming(x))
+      translateY.set(withTiming(y))
     },
   })
 

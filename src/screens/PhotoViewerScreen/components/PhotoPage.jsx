@@ -14,13 +14,9 @@ export default function PhotoPage({ photo, onSwipe }) {
   const { t } = useTranslation('photos')
   const uri = usePhotoUri(photo)
   const [frame, setFrame] = useState({ width: 0, height: 0 })
-  const { gesture, animatedStyle } = useZoomGesture(frame, onSwipe)
+  const { gesture, animatedStyle } = useZoomGesture(photo, frame, onSwipe)
 
   if (uri === undefined) return <LoadingState />
-  if (uri === null)
-    return (
-      <EmptyState icon="image-off-outline" title={t('missing')} message={t('missingMessage')} />
-    )
 
   return (
     <GestureDetector gesture={gesture}>
@@ -32,14 +28,22 @@ export default function PhotoPage({ photo, onSwipe }) {
         style={styles.frame}
       >
         <Animated.View style={[styles.fill, animatedStyle]}>
-          <Image
-            accessible
-            role="img"
-            aria-label={t('label', { count: 1 })}
-            source={{ uri }}
-            resizeMode="contain"
-            style={styles.fill}
-          />
+          {uri === null ? (
+            <EmptyState
+              icon="image-off-outline"
+              title={t('missing')}
+              message={t('missingMessage')}
+            />
+          ) : (
+            <Image
+              accessible
+              role="img"
+              aria-label={t('label', { count: 1 })}
+              source={{ uri }}
+              resizeMode="contain"
+              style={styles.fill}
+            />
+          )}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -6,7 +6,8 @@ import { Icon, Text, Touchable } from '../../../ui'
 
 import { usePhotoUri } from './usePhotoUri'
 
-export const THUMBNAIL_SIZE = 112
+// Three fit side by side on a screen that is 360 dp wide.
+export const THUMBNAIL_SIZE = 104
 
 export default function PhotoThumbnail({ photo, number, onPress, onRemove }) {
   const styles = useStyles(createStyles)
@@ -15,7 +16,12 @@ export default function PhotoThumbnail({ photo, number, onPress, onRemove }) {
 
   return (
     <View>
-      <Touchable label={t('view', { number })} onPress={onPress} style={styles.tile}>
+      <Touchable
+        label={t('view', { number })}
+        accessibilityHint={uri === null ? t('missing') : undefined}
+        onPress={onPress}
+        style={styles.tile}
+      >
         {Boolean(uri) && (
           <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
         )}

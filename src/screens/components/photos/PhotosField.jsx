@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { selectIsPremium } from '../../../store/premium'
 import { RADIUS, SPACING, useStyles } from '../../../styles'
-import { Field, Icon, OptionSheet, Text, Touchable } from '../../../ui'
+import { Field, Icon, OptionSheet, Spinner, Text, Touchable } from '../../../ui'
 import { useRequirePremium } from '../premium/PremiumGateProvider'
 
 import PhotoGrid from './PhotoGrid'
@@ -16,7 +16,7 @@ export default function PhotosField({ value: photos, onChange, maxCount }) {
   const { t } = useTranslation('photos')
   const isPremium = useSelector(selectIsPremium)
   const requirePremium = useRequirePremium()
-  const pickPhotos = usePhotoPicker()
+  const { isPicking, pickPhotos } = usePhotoPicker()
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false)
 
   async function openSourceSheet() {
@@ -28,19 +28,27 @@ export default function PhotosField({ value: photos, onChange, maxCount }) {
     if (pickedPhotos.length > 0) onChange([...photos, ...pickedPhotos])
   }
 
+  function removePhoto({ id }) {
+    onChange(photos.filter((photo) => photo.id !== id))
+  }
+
+  const addIcon = isPremium ? 'camera-plus-outline' : 'lock-outline'
   return (
     <Field
       label={t('label', { count: maxCount })}
       detail={maxCount > 1 && photos.length > 0 && `${photos.length}/${maxCount}`}
       hint={isPremium ? undefined : t('lockedHint')}
     >
-      <PhotoGrid
-        photos={photos}
-        onRemove={({ id }) => onChange(photos.filter((photo) => photo.id !== id))}
-      >
+      <PhotoGrid photos={photos} onRemove={isPicking ? undefined : removePhoto}>
         {photos.length < maxCount && (
-          <Touchable label={t('add')} onPress={openSourceSheet} style={styles.addTile}>
-            <Icon name={isPremium ? 'camera-plus-outline' : 'lock-outline'} color="primary" />
+          <Touchable
+            label={t('add')}
+            aria-busy={isPicking}
+            disabled={isPicking}
+            onPress={openSourceSheet}
+            style={styles.addTile}
+          >
+            {isPicking ? <Spinner /> : <Icon name={addIcon} color="primary" />}
             <Text variant="label" color="primary" style={styles.addLabel}>
               {t('add')}
             </Text>

@@ -1,35 +1,46 @@
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '../../../ServicesContext'
 import { useToast } from '../../../ui'
-import { ignoreError } from '../../../utils/async'
 import { createId } from '../../../utils/createId'
 
+const FAILED_PICK = { status: 'failed', photos: [] }
+
+async function removePickedFiles(files, pickPromise) {
+  const { photos } = await pickPromise
+  await Promise.allSettled(photos.map((photo) => files.remove(photo.path)))
+}
+
 /**
- * Returns `pickPhotos({ source, maxCount })`, which resolves form photos. Saving copies their
- * temporary files, and this hook removes them when the form closes.
+ * `pickPhotos({ source, maxCount })` resolves form photos. Saving copies their temporary files, and
+ * this hook removes them when the form closes. `isPicking` lasts until the photos are resized,
+ * which can be seconds after the system's picker has closed.
  */
 export function usePhotoPicker() {
   const { t } = useTranslation('photos')
   const { files, photoPicker } = useServices()
   const showToast = useToast()
-  const temporaryPathsRef = useRef([])
+  const [isPicking, setIsPicking] = useState(false)
+  const pickPromisesRef = useRef([])
 
   useEffect(() => {
-    const temporaryPaths = temporaryPathsRef.current
-    return () => temporaryPaths.forEach((path) => files.remove(path).catch(ignoreError))
+    const pickPromises = pickPromisesRef.current
+    return () => pickPromises.forEach((pickPromise) => removePickedFiles(files, pickPromise))
   }, [files])
 
-  return async function pickPhotos(request) {
-    const { status, photos } = await photoPicker.pickPhotos(request)
+  async function pickPhotos(request) {
+    const pickPromise = photoPicker.pickPhotos(request).catch(() => FAILED_PICK)
+    pickPromisesRef.current.push(pickPromise)
+    setIsPicking(true)
+    const { status, photos } = await pickPromise
+    setIsPicking(false)
+
     if (status !== 'picked' && status !== 'cancelled') {
       showToast({ message: t(`failure.${status}`), tone: 'error' })
     }
-    temporaryPathsRef.current.push(...photos.map((photo) => photo.path))
-    // Android's picker enforces the selection limit only from version 13.
-    return photos
-      .slice(0, request.maxCount)
-      .map(({ path, ...photo }) => ({ ...photo, id: createId(), temporaryPath: path }))
+    return photos.map(({ path, ...photo }) => ({ ...photo, id: createId(), temporaryPath: path }))
   }
+
+  return { isPicking, pickPhotos }
 }
