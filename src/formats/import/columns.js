@@ -205,3 +205,20 @@ function hasNoDigit(cell) {
 function isName(cell) {
   return /[^\d\s.,:+-]/.test(cell) && !parseDuration(cell) && !parseTimeCell(cell)
 }
+
+/**
+ * Returns `columns` with `field` at `columnIndex`. The column that had the field loses it, unless
+ * the two can be joined: otherwise the earlier column would still be the one that is read.
+ */
+export function assignField(columns, columnIndex, field) {
+  const [unit] = getHeaderUnits(columns[columnIndex].header)
+  function isJoinable({ header }) {
+    if (field !== 'duration') return MULTI_COLUMN_FIELDS.includes(field)
+    const [otherUnit] = getHeaderUnits(header)
+    return Boolean(unit && otherUnit) && unit !== otherUnit
+  }
+  return columns.map((column, index) => {
+    if (index === columnIndex) return { ...column, field }
+    return column.field === field && !isJoinable(column) ? { ...column, field: null } : column
+  })
+}

@@ -20,7 +20,8 @@ const CAUSE_BY_EXTENSION = new Map([
 ])
 
 /** @returns {{ text: string } | { cause: string }} The text, or why the file is refused. */
-export function decodeFile({ name, bytes }) {
+export function decodeFile({ name, bytes, refusalCause }) {
+  if (refusalCause) return { cause: refusalCause }
   if (bytes.length > MAX_IMPORT_FILE_BYTES) return { cause: 'fileTooLarge' }
 
   // The extension alone refuses nothing: some tools name their tab-separated text ".xls".

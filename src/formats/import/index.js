@@ -2,12 +2,13 @@ import sumBy from 'lodash/sumBy'
 
 import { decodeFile } from './decodeFile'
 import { detectLayout } from './layout'
+import { MAX_IMPORT_ROW_COUNT } from './limits'
 import { createRadioFlights } from './radioFlights'
 import { isRadioLog, readRadioLog } from './radioLog'
 import { readSheet } from './sheet'
 
-export { IMPORT_FIELDS } from './columns'
-export { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT } from './limits'
+export { assignField, IMPORT_FIELDS } from './columns'
+export { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT, MAX_IMPORT_TOTAL_BYTES } from './limits'
 
 const CAUSE_BY_OPTION = {
   fields: 'unconfirmedColumns',
@@ -16,6 +17,9 @@ const CAUSE_BY_OPTION = {
   durationFormat: 'ambiguousDurationFormat',
   aircraftName: 'missingAircraft',
 }
+
+/** The error causes that stand for an open question. */
+export const QUESTION_CAUSES = Object.values(CAUSE_BY_OPTION)
 
 /**
  * @typedef {object} FileOptions The pilot's corrections for one file.
@@ -34,6 +38,7 @@ const CAUSE_BY_OPTION = {
  * @property {?string} aircraftName Null while the file's `aircraftName` question is open.
  * @property {?string} aircraftType
  * @property {string} startedAt A timestamp. A date without a time starts at 12:00.
+ * @property {boolean} hasUtcOffset False if the offset of `startedAt` is the device's.
  * @property {number} durationSec
  * @property {string[]} batteryLabels Zero, one or two labels.
  * @property {string} batteryText The unsplit text. Look it up first: a label can contain " + ".
@@ -82,7 +87,8 @@ const CAUSE_BY_OPTION = {
 /**
  * Reads spreadsheets and radio logs. No content makes it throw.
  *
- * @param {{ name: string, bytes: Uint8Array }[]} files
+ * @param {{ name: string, bytes: Uint8Array, refusalCause?: string }[]} files `refusalCause` is the
+ *   error cause of a file that the caller did not read.
  * @param {{ files?: Object<number, FileOptions> }} [options] Keyed by the index in `files`, because
  *   names can repeat.
  * @returns {{ flights: ImportedFlight[], errors: ImportError[], files: FileSummary[] }} The flights
@@ -103,6 +109,7 @@ export function* parseFlightFilesInSteps(files, options) {
   const totalByteCount = Math.max(1, sumBy(files, 'bytes.length'))
   const results = []
   let completedByteCount = 0
+  let totalRowCount = 0
   for (const [fileIndex, file] of files.entries()) {
     const source = { file: file.name, fileIndex }
     const steps = readFile(file, source, options?.files?.[fileIndex] ?? {})
@@ -111,7 +118,10 @@ export function* parseFlightFilesInSteps(files, options) {
       yield (completedByteCount + step.value * file.bytes.length) / totalByteCount
       step = steps.next()
     }
-    results.push(completeResult(step.value, source))
+    const isWithinLimit = totalRowCount + countRows(step.value) <= MAX_IMPORT_ROW_COUNT
+    const result = isWithinLimit ? step.value : { kind: step.value.kind, cause: 'tooManyRows' }
+    totalRowCount += countRows(result)
+    results.push(completeResult(result, source))
     completedByteCount += file.bytes.length
     yield completedByteCount / totalByteCount
   }
@@ -133,6 +143,11 @@ function* readFile(file, source, answers) {
   const layout = detectLayout(text)
   const readText = isRadioLog(layout) ? readRadioLog : readSheet
   return yield* readText(text, layout, source, answers)
+}
+
+function countRows({ flights = [], segments = [], errors = [] }) {
+  const unreadableLines = errors.filter(({ cause }) => cause !== 'textTooLong')
+  return flights.length + segments.length + unreadableLines.length
 }
 
 /** Adds what all kinds of file share: the aircraft question, and an error for each question. */

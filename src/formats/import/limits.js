@@ -1,7 +1,10 @@
 /** Per file. 100,000 exported flights with 300 characters of notes each take about 45 MB. */
 export const MAX_IMPORT_FILE_BYTES = 50 * 1000 * 1000
 
-/** Flights plus unreadable lines, per file. Bounds the heap for a file of very short rows. */
+/** All files of one import. Their bytes stay in memory, because a correction parses them again. */
+export const MAX_IMPORT_TOTAL_BYTES = 250 * 1000 * 1000
+
+/** Flights plus unreadable lines, of all files together. Bounds the heap for very short rows. */
 export const MAX_IMPORT_ROW_COUNT = 200000
 
 export const MAX_ROW_LENGTH = 100000

@@ -39,6 +39,7 @@ export function readFlightValues(record, conventions, getText) {
   return {
     line,
     startedAt,
+    hasUtcOffset: Boolean(record.startTime?.utcOffset ?? conventions.utcOffset),
     durationSec: duration.durationSec,
     id: parseId(getText(cells, 'id')),
     aircraftName: getText(cells, 'aircraft') || conventions.aircraftName,

@@ -55,6 +55,7 @@ export function createFlight(values, source, errors) {
     aircraftName: values.aircraftName ? limitText('aircraftName', values.aircraftName) : null,
     aircraftType: values.aircraftType ?? null,
     startedAt: values.startedAt,
+    hasUtcOffset: values.hasUtcOffset ?? false,
     durationSec: values.durationSec,
     batteryLabels: splitBatteryLabels(batteryText).map((label) => limitText('batteryLabel', label)),
     batteryText,

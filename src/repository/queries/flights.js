@@ -1,6 +1,6 @@
 import { buildFlightCondition } from '../flightFilter'
 import { AIRCRAFT_LABEL_COLUMNS, BATTERY_LABEL_COLUMNS, FLIGHT_TOTAL_COLUMNS } from '../fragments'
-import { selectRow, selectRows, selectValues } from '../sql'
+import { JSON_LIST, selectRow, selectRows, selectValues } from '../sql'
 import { flightTable } from '../tables'
 
 /**
@@ -117,4 +117,16 @@ export function listRecentValues(connection, column, limit) {
 export async function deleteMatching(connection, filter) {
   const { condition, params } = buildFlightCondition(filter)
   await connection.execute(`DELETE FROM flights WHERE ${condition}`, params)
+}
+
+/** The flights' fields, except `photoIds`. */
+export function listByIds(connection, ids) {
+  const sql = `SELECT ${flightTable.selectList} FROM flights WHERE id IN ${JSON_LIST}`
+  return selectRows(connection, sql, [JSON.stringify(ids)])
+}
+
+/** The flights that start at the instant of one of `timestamps`, without `photoIds`. */
+export function listByStartTimes(connection, timestamps) {
+  const sql = `SELECT ${flightTable.selectList} FROM flights WHERE started_at_ms IN ${JSON_LIST}`
+  return selectRows(connection, sql, [JSON.stringify(timestamps.map(Date.parse))])
 }

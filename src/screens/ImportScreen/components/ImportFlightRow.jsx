@@ -1,0 +1,82 @@
+import { View } from 'react-native'
+import { useTranslation } from 'react-i18next'
+
+import { formatDuration } from '../../../domain/duration'
+import { joinBatteryLabels } from '../../../domain/flights'
+import { getEntryRecords, getUntickedReason } from '../../../domain/importPlan'
+import { getLocalDate, getLocalTime } from '../../../domain/time'
+import { useFormatters } from '../../../i18n'
+import { SIZES, SPACING, useStyles } from '../../../styles'
+import { Icon, Text, Touchable } from '../../../ui'
+import { joinDetails, joinSpokenParts } from '../../../utils/text'
+
+/** A flight as it will be saved. The whole row is its checkbox. */
+export default function ImportFlightRow({ entry, mapping, isTicked, onChange }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation('import')
+  const { formatDate, formatSpokenDuration, formatTime } = useFormatters()
+  const { startedAt, durationSec, site, conditions, notes } = entry.flight
+  const { aircraft, batteries } = getEntryRecords(mapping, entry)
+  const [batteryLabel, secondBatteryLabel] = batteries.map(({ label }) => label)
+
+  const start = `${formatDate(getLocalDate(startedAt), 'medium')}, ${formatTime(getLocalTime(startedAt))}`
+  const details = joinDetails(start, joinBatteryLabels({ batteryLabel, secondBatteryLabel }))
+  const texts = joinDetails(site, conditions, notes)
+  const untickedReason = getUntickedReason(entry)
+  const reason = untickedReason && t(`reasons.${untickedReason}`)
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isTicked}
+      label={joinSpokenParts(aircraft.name, formatSpokenDuration(durationSec), details, reason)}
+      accessibilityHint={texts}
+      onPress={() => onChange(!isTicked)}
+      style={styles.row}
+    >
+      <Icon
+        name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={isTicked ? 'primary' : 'onSurfaceVariant'}
+      />
+      <View style={styles.fill}>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" style={styles.fill}>
+            {aircraft.name}
+          </Text>
+          <Text variant="figure">{formatDuration(durationSec)}</Text>
+        </View>
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {details}
+        </Text>
+        {texts !== '' && (
+          <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
+            {texts}
+          </Text>
+        )}
+        {reason && (
+          <Text variant="label" color="warning">
+            {reason}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  )
+}
+
+function createStyles({ colors }) {
+  return {
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.lg,
+      minHeight: SIZES.row,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.md,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.outlineVariant,
+      backgroundColor: colors.surface,
+    },
+    fill: { flex: 1 },
+    titleLine: { flexDirection: 'row', gap: SPACING.sm },
+  }
+}
