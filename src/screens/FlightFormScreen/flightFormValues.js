@@ -1,5 +1,3 @@
-import pickBy from 'lodash/pickBy'
-
 import { formatDurationEntry, MAX_FLIGHT_DURATION_SEC } from '../../domain/duration'
 import { getCurrentTimestamp } from '../../domain/time'
 
@@ -22,12 +20,14 @@ export function exceedsMaxDuration(stoppedTimer) {
   return stoppedTimer.accumulatedSec > MAX_FLIGHT_DURATION_SEC
 }
 
-/** The form values that a stopped timer sets. It leaves a reference that it lacks unchanged. */
-export function getTimerValues(stoppedTimer) {
-  const { accumulatedSec, aircraftId, batteryId, firstStartedAt, secondBatteryId } = stoppedTimer
+/** Omits a reference that the timer lacks, so that the form keeps its own. */
+export function getTimerReferences({ aircraftId, batteryId, secondBatteryId }) {
+  return { ...(aircraftId && { aircraftId }), ...(batteryId && { batteryId, secondBatteryId }) }
+}
+
+export function getTimedValues(stoppedTimer) {
+  const { accumulatedSec, firstStartedAt } = stoppedTimer
   return {
-    ...pickBy({ aircraftId, batteryId }),
-    ...(batteryId && { secondBatteryId }),
     startedAt: firstStartedAt,
     durationSec: exceedsMaxDuration(stoppedTimer) ? '' : formatDurationEntry(accumulatedSec),
   }

@@ -1,4 +1,5 @@
-import { useState } from 'react'
+import { useLayoutEffect, useState } from 'react'
+import isEmpty from 'lodash/isEmpty'
 import sumBy from 'lodash/sumBy'
 import { useTranslation } from 'react-i18next'
 
@@ -8,7 +9,7 @@ import { Screen } from '../../ui'
 import { joinDetails } from '../../utils/text'
 import FlightList from '../components/flights/FlightList'
 import { useFlightPages } from '../components/flights/useFlightPages'
-import QueryResult from '../components/QueryResult'
+import QueryResult, { combineQueries } from '../components/QueryResult'
 import { useFullWidthList } from '../hooks/usePanes'
 import { useSelection } from '../hooks/useSelection'
 import { useSkipWhenUnfocused } from '../hooks/useSkipWhenUnfocused'
@@ -21,17 +22,21 @@ import { useHistoryCriteria } from './useHistoryCriteria'
 
 export default function HistoryScreen() {
   const { t } = useTranslation('flights')
-  const selection = useSelection()
-  // A selection belongs to one result, so that no bulk action can reach a hidden flight.
-  const { criteria, filter, isFiltered, changeCriteria, resetCriteria } = useHistoryCriteria(
-    selection.clear,
-  )
+  const { criteria, filter, changeCriteria, resetCriteria } = useHistoryCriteria()
   const [sortOrder, setSortOrder] = useState('newest')
-  const { query, listProps } = useFlightPages(filter, sortOrder)
-  const { data: totals } = useGetFlightTotalsQuery(filter, useSkipWhenUnfocused())
+  const { query, loadedRequest, listProps } = useFlightPages(filter, sortOrder)
+  const { skip } = useSkipWhenUnfocused()
+  const totalsQuery = useGetFlightTotalsQuery(loadedRequest.filter, { skip })
+  // `data` holds the totals of the previous filter until the new ones have loaded.
+  const totals = skip ? totalsQuery.data : totalsQuery.currentData
+
+  const selection = useSelection()
+  const clearSelection = selection.clear
+  // A selection belongs to one result, so that no bulk action can reach a hidden flight.
+  useLayoutEffect(() => clearSelection(), [criteria, listProps.resultKey, clearSelection])
 
   const hasFlights = listProps.flights.length > 0
-  const isLogbookEmpty = query.currentData !== undefined && !hasFlights && !isFiltered
+  const isLogbookEmpty = query.data !== undefined && !hasFlights && isEmpty(loadedRequest.filter)
   useFullWidthList(isLogbookEmpty)
 
   function describeDay(flights) {
@@ -44,7 +49,8 @@ export default function HistoryScreen() {
   return (
     <Screen>
       <HistoryHeader
-        filter={filter}
+        filter={loadedRequest.filter}
+        hasFlights={hasFlights}
         flightCount={totals?.flightCount ?? 0}
         selection={selection}
         search={
@@ -57,14 +63,14 @@ export default function HistoryScreen() {
         onChangeSortOrder={setSortOrder}
       />
       {!isLogbookEmpty && <FilterChips criteria={criteria} onChange={changeCriteria} />}
-      <QueryResult query={query}>
+      <QueryResult query={combineQueries(query, totalsQuery)}>
         {() =>
           hasFlights ? (
             <FlightList
               {...listProps}
-              layout={['newest', 'oldest'].includes(sortOrder) ? 'byDay' : 'dated'}
+              layout={['newest', 'oldest'].includes(loadedRequest.sortOrder) ? 'byDay' : 'dated'}
               describeDay={describeDay}
-              searchQuery={filter.query}
+              searchQuery={loadedRequest.filter.query}
               selection={selection}
               ListHeaderComponent={<ResultSummary totals={totals} />}
             />

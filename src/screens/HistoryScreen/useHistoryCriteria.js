@@ -18,7 +18,7 @@ const NO_CRITERIA = {
 }
 
 /** The search text and filter chips, and the `FlightFilter` that they amount to. */
-export function useHistoryCriteria(onChange) {
+export function useHistoryCriteria() {
   const today = useSelector(selectToday)
   const [criteria, setCriteria] = useState(NO_CRITERIA)
   const { searchText, period, ...recordCriteria } = criteria
@@ -26,16 +26,10 @@ export function useHistoryCriteria(onChange) {
   const dateRange = typeof period === 'string' ? DATE_RANGE_PRESETS[period](today) : period
   const filter = pickBy({ ...recordCriteria, ...dateRange, query })
 
-  function changeCriteria(changes) {
-    setCriteria((current) => ({ ...current, ...changes }))
-    onChange()
-  }
-
   return {
     criteria,
     filter,
-    isFiltered: Object.keys(filter).length > 0,
-    changeCriteria,
-    resetCriteria: () => changeCriteria(NO_CRITERIA),
+    changeCriteria: (changes) => setCriteria((current) => ({ ...current, ...changes })),
+    resetCriteria: () => setCriteria(NO_CRITERIA),
   }
 }

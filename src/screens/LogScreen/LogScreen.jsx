@@ -28,17 +28,18 @@ function listSites(flights) {
 export default function LogScreen({ navigation }) {
   const { t } = useTranslation('flights')
   const today = useSelector(selectToday)
-  const queryOptions = useSkipWhenUnfocused()
-  const overviewQuery = useGetLogOverviewQuery(today, queryOptions)
-  const timerQuery = useGetTimerQuery(undefined, queryOptions)
+  const overviewQuery = useGetLogOverviewQuery(today, useSkipWhenUnfocused())
+  const timerQuery = useGetTimerQuery()
   const nextFlight = useNextFlight()
 
   const overview = overviewQuery.data
-  const isFirstLaunch = overview?.aircraftCount === 0
+  const isTimerStarted = timerQuery.data && getTimerStatus(timerQuery.data) !== 'idle'
+  // A timer outlives its aircraft, and must stay reachable.
+  const isFirstLaunch = overview?.aircraftCount === 0 && !isTimerStarted
   useFullWidthList(isFirstLaunch)
 
   function renderCard(timer, suggestion) {
-    if (getTimerStatus(timer) !== 'idle') return <TimerCard timer={timer} />
+    if (isTimerStarted) return <TimerCard timer={timer} />
     return suggestion ? <NextFlightCard nextFlight={nextFlight} /> : <NoActiveAircraftCard />
   }
 
@@ -62,7 +63,7 @@ export default function LogScreen({ navigation }) {
               {suggestion && (
                 <Fab
                   label={t('log')}
-                  onPress={() => navigation.navigate('FlightForm', nextFlight.consumeChoice())}
+                  onPress={() => navigation.navigate('FlightForm', nextFlight.references)}
                 />
               )}
             </>

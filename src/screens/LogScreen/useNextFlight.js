@@ -1,38 +1,51 @@
 import { useState } from 'react'
 import xor from 'lodash/xor'
 
-import { useGetNextFlightQuery } from '../../store/flights'
-import { createId } from '../../utils/createId'
+import {
+  NEW_FLIGHT_MUTATION_OPTIONS,
+  useGetNextFlightQuery,
+  useSaveFlightMutation,
+} from '../../store/flights'
 import { useSkipWhenUnfocused } from '../hooks/useSkipWhenUnfocused'
 
-// The id belongs to the choice, so two presses that precede the next render write one flight.
-const createEmptyChoice = () => ({ flightId: createId(), aircraftId: null, batteryIds: [] })
+const EMPTY_CHOICE = { aircraftId: null, batteryIds: [] }
+
+/** State that resets when the flight form adds a flight, and outlives a cancelled form. */
+function useChoice() {
+  const [choice, setChoice] = useState(EMPTY_CHOICE)
+  const [, { isSuccess, requestId }] = useSaveFlightMutation(NEW_FLIGHT_MUTATION_OPTIONS)
+  const [handledRequestId, setHandledRequestId] = useState(null)
+
+  if (isSuccess && requestId !== handledRequestId) {
+    setHandledRequestId(requestId)
+    setChoice(EMPTY_CHOICE)
+  }
+  return [choice, setChoice]
+}
 
 /** The aircraft and batteries of the next flight. No battery is selected until it is tapped. */
 export function useNextFlight() {
-  const [choice, setChoice] = useState(createEmptyChoice)
+  const [choice, setChoice] = useChoice()
   const query = useGetNextFlightQuery(choice.aircraftId, useSkipWhenUnfocused())
   const { aircraft, lastFlight, activeBatteryIds = [] } = query.data ?? {}
   // A chosen battery can be archived or deleted from another tab.
   const batteryIds = choice.batteryIds.filter((id) => activeBatteryIds.includes(id))
+  const [batteryId = null, secondBatteryId = null] = batteryIds
 
   return {
     query,
-    flightId: choice.flightId,
     batteryIds,
+    references: { aircraftId: aircraft?.id, batteryId, secondBatteryId },
 
-    chooseAircraft: (aircraftId) => setChoice({ ...createEmptyChoice(), aircraftId }),
+    chooseAircraft(aircraftId) {
+      if (aircraftId !== aircraft.id) setChoice({ aircraftId, batteryIds: [] })
+    },
 
     toggleBattery(id) {
       const maxCount = lastFlight?.secondBatteryId ? 2 : 1
       setChoice({ ...choice, batteryIds: xor(batteryIds, [id]).slice(-maxCount) })
     },
 
-    /** Returns the chosen ids and clears them, so that the next flight never inherits a pack. */
-    consumeChoice() {
-      setChoice(createEmptyChoice())
-      const [batteryId = null, secondBatteryId = null] = batteryIds
-      return { aircraftId: aircraft.id, batteryId, secondBatteryId }
-    },
+    clearBatteries: () => setChoice((current) => ({ ...current, batteryIds: [] })),
   }
 }

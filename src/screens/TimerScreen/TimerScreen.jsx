@@ -3,16 +3,22 @@ import { useFocusEffect } from '@react-navigation/native'
 
 import { getTimerStatus } from '../../domain/timer'
 import { useServices } from '../../ServicesContext'
+import { useGetRecentDefaultsQuery } from '../../store/flights'
 import { useGetTimerQuery } from '../../store/timer'
 import RecordScreen from '../components/RecordScreen'
 
 import TimerPanel from './components/TimerPanel'
 
-/** Shows a timer that has been started, and closes when it is discarded. */
-export default function TimerScreen({ navigation }) {
+/**
+ * Shows a timer that has been started, and closes when it is discarded. The optional param `site`
+ * replaces the recent site.
+ */
+export default function TimerScreen({ navigation, route }) {
   const { keepAwake } = useServices()
   const query = useGetTimerQuery()
-  const isDiscarded = query.isSuccess && !query.isFetching && getTimerStatus(query.data) === 'idle'
+  const { data: recentDefaults } = useGetRecentDefaultsQuery()
+  const site = route.params?.site ?? recentDefaults?.site
+  const isDiscarded = query.isSuccess && getTimerStatus(query.data) === 'idle'
 
   useFocusEffect(
     useCallback(() => {
@@ -25,5 +31,7 @@ export default function TimerScreen({ navigation }) {
     if (isDiscarded) navigation.goBack()
   }, [isDiscarded, navigation])
 
-  return <RecordScreen query={query}>{(timer) => <TimerPanel timer={timer} />}</RecordScreen>
+  return (
+    <RecordScreen query={query}>{(timer) => <TimerPanel timer={timer} site={site} />}</RecordScreen>
+  )
 }

@@ -1,15 +1,16 @@
+import { api } from '../api'
 import { toQueryFn } from '../useCase'
 
 const PAGE_SIZE = 50
 const MAX_CACHED_PAGE_COUNT = 12
 
 /** `pageParam` is `{}` for the first page, and `{ after }` or `{ before }` for the others. */
-async function getFlightPage({ repository }, { queryArg, pageParam }) {
-  const flights = await repository.flights.listPage({ ...queryArg, ...pageParam, limit: PAGE_SIZE })
+async function getFlightPage({ repository }, { queryArg: request, pageParam }) {
+  const flights = await repository.flights.listPage({ ...request, ...pageParam, limit: PAGE_SIZE })
   const isFull = flights.length === PAGE_SIZE
   return pageParam.before
-    ? { flights, hasPrevious: isFull, hasNext: true }
-    : { flights, hasPrevious: Boolean(pageParam.after), hasNext: isFull }
+    ? { request, flights, hasPrevious: isFull, hasNext: true }
+    : { request, flights, hasPrevious: Boolean(pageParam.after), hasNext: isFull }
 }
 
 /**
@@ -22,10 +23,24 @@ export function defineFlightPages(build) {
     keepUnusedDataFor: 0,
     infiniteQueryOptions: {
       initialPageParam: {},
-      maxPages: MAX_CACHED_PAGE_COUNT,
       getNextPageParam: (page) => (page.hasNext ? { after: page.flights.at(-1) } : null),
       getPreviousPageParam: (page, _pages, pageParam) =>
         page.hasPrevious ? { before: page.flights[0] ?? pageParam.after } : null,
     },
+  })
+}
+
+/**
+ * Makes room in a full cache, before a page is fetched at the opposite edge. RTK Query's `maxPages`
+ * would do both in one update, and FlashList keeps its position only if the item count changes.
+ *
+ * @param {'first' | 'last'} edge
+ */
+export function evictFlightPage(request, edge) {
+  return api.util.updateQueryData('listFlightPages', request, ({ pages, pageParams }) => {
+    if (pages.length < MAX_CACHED_PAGE_COUNT) return
+    const pageIndex = edge === 'first' ? 0 : pages.length - 1
+    pages.splice(pageIndex, 1)
+    pageParams.splice(pageIndex, 1)
   })
 }

@@ -33,15 +33,15 @@ export async function getNextFlight({ repository }, preferredAircraftId) {
   return { aircraft, lastFlight, batteries, activeBatteryIds }
 }
 
-export async function readRecentDefaults(repository) {
+export async function readRecentDefaults({ repository }) {
   const nowMs = Date.now()
   return getRecentDefaults(await repository.flights.findLatest({}, nowMs), nowMs)
 }
 
 /** The `aircraftId`, `site` and `conditions` that a new flight starts with. */
-export async function getFlightDefaults({ repository }, preferredAircraftId) {
-  const aircraft = await findDefaultAircraft(repository, preferredAircraftId)
-  return { aircraftId: aircraft?.id ?? null, ...(await readRecentDefaults(repository)) }
+export async function getFlightDefaults(context, preferredAircraftId) {
+  const aircraft = await findDefaultAircraft(context.repository, preferredAircraftId)
+  return { aircraftId: aircraft?.id ?? null, ...(await readRecentDefaults(context)) }
 }
 
 /** @param {'site' | 'conditions'} field */

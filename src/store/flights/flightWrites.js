@@ -36,7 +36,7 @@ export async function saveFlight(context, { photos, resetsTimer = false, ...valu
 
 /** Saves a flight that starts now, with the recent site and conditions. */
 export async function repeatFlight(context, values) {
-  const defaults = await readRecentDefaults(context.repository)
+  const defaults = await readRecentDefaults(context)
   return saveFlight(context, { ...defaults, ...values, startedAt: getCurrentTimestamp() })
 }
 

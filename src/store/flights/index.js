@@ -8,6 +8,7 @@ import {
   getLogOverview,
   getNextFlight,
   listRecentValues,
+  readRecentDefaults,
 } from './flightReads'
 import { deleteFlights, repeatFlight, saveFlight } from './flightWrites'
 
@@ -19,6 +20,7 @@ export const flightsApi = api.injectEndpoints({
     getFlightTotals: defineQuery(build, getFlightTotals),
     listRecentValues: defineSnapshotQuery(build, listRecentValues),
     getFlightDefaults: defineSnapshotQuery(build, getFlightDefaults),
+    getRecentDefaults: defineSnapshotQuery(build, readRecentDefaults),
     listFlightPages: defineFlightPages(build),
     saveFlight: defineMutation(build, saveFlight),
     repeatFlight: defineMutation(build, repeatFlight),
@@ -33,10 +35,15 @@ export const {
   useGetFlightTotalsQuery,
   useGetLogOverviewQuery,
   useGetNextFlightQuery,
+  useGetRecentDefaultsQuery,
   useListFlightPagesInfiniteQuery,
   useListRecentValuesQuery,
   useRepeatFlightMutation,
   useSaveFlightMutation,
 } = flightsApi
 
+/** Callers of `useSaveFlightMutation` with these options share one result. */
+export const NEW_FLIGHT_MUTATION_OPTIONS = { fixedCacheKey: 'newFlight' }
+
+export { evictFlightPage } from './flightPages'
 export { tasksBecameDue } from './flightWrites'

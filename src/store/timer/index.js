@@ -1,5 +1,6 @@
 import { IDLE_TIMER, pauseTimer, resumeTimer, startTimer, stopTimer } from '../../domain/timer'
-import { api, defineMutation, defineQuery } from '../api'
+import { api, defineQuery } from '../api'
+import { toQueryFn } from '../useCase'
 
 const TRANSITIONS = {
   start: startTimer,
@@ -10,20 +11,23 @@ const TRANSITIONS = {
 }
 
 /** `references` holds the aircraft and battery ids, for `start`. Resolves the new timer. */
-function changeTimer({ repository }, { transition, references }) {
+async function changeTimer({ repository, dispatch }, { transition, references }) {
   // Read before the transaction, which can wait in the queue.
   const nowMs = Date.now()
-  return repository.transaction(async (transaction) => {
-    const timer = TRANSITIONS[transition](await transaction.timer.getTimer(), nowMs, references)
-    await transaction.timer.setTimer(timer)
-    return timer
+  const timer = await repository.transaction(async (transaction) => {
+    const previousTimer = await transaction.timer.getTimer()
+    await transaction.timer.setTimer(TRANSITIONS[transition](previousTimer, nowMs, references))
+    return transaction.timer.getTimer()
   })
+  // A refetch would complete after the caller has navigated to a screen that shows the timer.
+  dispatch(api.util.updateQueryData('getTimer', undefined, () => timer))
+  return timer
 }
 
 export const timerApi = api.injectEndpoints({
   endpoints: (build) => ({
     getTimer: defineQuery(build, ({ repository }) => repository.timer.getTimer()),
-    changeTimer: defineMutation(build, changeTimer),
+    changeTimer: build.mutation({ queryFn: toQueryFn(changeTimer) }),
   }),
 })
 

@@ -3,11 +3,13 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useListSuggestedBatteriesQuery } from '../../../store/fleet'
-import { Chip, Field } from '../../../ui'
+import { SPACING, useStyles } from '../../../styles'
+import { Button, Field } from '../../../ui'
 import BatteryChips from '../../components/fleet/BatteryChips'
 
 /** The battery, and on request the second battery of a pair. */
 export default function BatteryFields({ retainedIds }) {
+  const styles = useStyles(createStyles)
   const { t } = useTranslation('flights')
   const aircraftId = useWatch({ name: 'aircraftId' })
   const { field: first } = useController({ name: 'batteryId' })
@@ -32,15 +34,17 @@ export default function BatteryFields({ retainedIds }) {
           retainedIds={retainedIds}
           excludedId={second.value}
           onToggle={toggleFirst}
-        >
-          {first.value !== null && !isSecondVisible && (
-            <Chip
-              icon="plus"
-              label={t('fields.secondBattery')}
-              onPress={() => setIsSecondRequested(true)}
-            />
-          )}
-        </BatteryChips>
+        />
+        {first.value !== null && !isSecondVisible && (
+          <Button
+            variant="text"
+            size="small"
+            icon="plus"
+            label={t('fields.secondBattery')}
+            onPress={() => setIsSecondRequested(true)}
+            style={styles.secondBatteryButton}
+          />
+        )}
       </Field>
       {isSecondVisible && (
         <Field label={t('fields.secondBattery')}>
@@ -55,4 +59,15 @@ export default function BatteryFields({ retainedIds }) {
       )}
     </>
   )
+}
+
+function createStyles() {
+  return {
+    secondBatteryButton: {
+      alignSelf: 'flex-start',
+      marginLeft: -SPACING.md,
+      marginTop: -SPACING.xs,
+      marginBottom: -SPACING.md,
+    },
+  }
 }

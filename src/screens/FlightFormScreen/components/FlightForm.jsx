@@ -1,11 +1,11 @@
-import { useEffect } from 'react'
+import { useEffect, useRef } from 'react'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { formatDuration } from '../../../domain/duration'
 import { flightFormSchema } from '../../../domain/formSchemas'
 import { MAX_PHOTO_COUNT } from '../../../domain/schemas'
-import { useSaveFlightMutation } from '../../../store/flights'
+import { NEW_FLIGHT_MUTATION_OPTIONS, useSaveFlightMutation } from '../../../store/flights'
 import { Button, DateTimeField, DurationField } from '../../../ui'
 import AircraftField from '../../components/fleet/AircraftField'
 import { useFlightSavedToast } from '../../components/flights/useFlightSavedToast'
@@ -17,10 +17,19 @@ import { useSchemaForm } from '../../components/forms/useSchemaForm'
 import PhotosField from '../../components/photos/PhotosField'
 import { useTimerControls } from '../../components/timer/useTimerControls'
 import { useWrite } from '../../hooks/useWrite'
-import { exceedsMaxDuration, getTimerValues, toFormValues } from '../flightFormValues'
+import {
+  exceedsMaxDuration,
+  getTimedValues,
+  getTimerReferences,
+  toFormValues,
+} from '../flightFormValues'
 
 import BatteryFields from './BatteryFields'
 import RecentValueField from './RecentValueField'
+
+function assignValues(setValue, values) {
+  for (const [name, value] of Object.entries(values)) setValue(name, value)
+}
 
 export default function FlightForm({ flight, stoppedTimer }) {
   const { t } = useTranslation('flights')
@@ -28,24 +37,34 @@ export default function FlightForm({ flight, stoppedTimer }) {
   const runWrite = useWrite()
   const showSavedToast = useFlightSavedToast()
   const { startTimer, discardTimer } = useTimerControls()
-  const [saveFlight] = useSaveFlightMutation()
   const id = useRecordId(flight.id)
   const isNew = !flight.id
+  const [saveFlight] = useSaveFlightMutation(isNew ? NEW_FLIGHT_MUTATION_OPTIONS : undefined)
   const isTimed = Boolean(stoppedTimer)
-  const initialValues = { ...toFormValues(flight), ...(isTimed && getTimerValues(stoppedTimer)) }
+  const initialValues = {
+    ...toFormValues(flight),
+    ...(isTimed && { ...getTimerReferences(stoppedTimer), ...getTimedValues(stoppedTimer) }),
+  }
   const form = useSchemaForm(flightFormSchema, initialValues)
   const { getValues, setValue, clearErrors } = form
+  const hasTimerReferencesRef = useRef(isTimed)
 
   // The timer screen returns to this form when "Use timer" opened it.
   useEffect(() => {
     if (!stoppedTimer) return
-    for (const [name, value] of Object.entries(getTimerValues(stoppedTimer))) setValue(name, value)
+    assignValues(setValue, getTimedValues(stoppedTimer))
     clearErrors('durationSec')
   }, [stoppedTimer, setValue, clearErrors])
 
   async function openTimer() {
-    const { aircraftId, batteryId, secondBatteryId } = getValues()
-    if (await startTimer({ aircraftId, batteryId, secondBatteryId })) navigation.navigate('Timer')
+    const { aircraftId, batteryId, secondBatteryId, site } = getValues()
+    const timer = await startTimer({ aircraftId, batteryId, secondBatteryId })
+    if (!timer) return
+    // A timer that was already running has its own aircraft and batteries. They are copied only
+    // once, so that a later correction in this form is kept.
+    if (!hasTimerReferencesRef.current) assignValues(setValue, getTimerReferences(timer))
+    hasTimerReferencesRef.current = true
+    navigation.navigate('Timer', { site })
   }
 
   async function submitFlight(values) {

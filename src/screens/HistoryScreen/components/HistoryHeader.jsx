@@ -7,9 +7,13 @@ import { OptionSheet, SearchBar } from '../../../ui'
 import { useDeleteFlights } from '../../components/flights/useDeleteFlights'
 import ListHeader from '../../components/ListHeader'
 
-/** `flightCount` covers the whole result of `filter`. `search` holds `SearchBar` props. */
+/**
+ * `flightCount` covers the whole result of `filter`, and is 0 until it has loaded. `search` holds
+ * `SearchBar` props.
+ */
 export default function HistoryHeader({
   filter,
+  hasFlights,
   flightCount,
   selection,
   search,
@@ -22,7 +26,7 @@ export default function HistoryHeader({
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false)
 
   const { ids, isInverted } = selection
-  const selectedCount = isInverted ? flightCount - ids.length : ids.length
+  const selectedCount = isInverted ? Math.max(0, flightCount - ids.length) : ids.length
   const selectionFilter = isInverted ? { ...filter, excludedIds: ids } : { ids }
 
   function createExportAction(exportFilter) {
@@ -46,8 +50,8 @@ export default function HistoryHeader({
   return (
     <ListHeader
       title={t('title')}
-      actions={flightCount > 0 ? [sortAction, createExportAction(filter)] : []}
-      canSelect={flightCount > 0}
+      actions={hasFlights ? [sortAction, createExportAction(filter)] : []}
+      canSelect={hasFlights}
       selection={selection}
       selectedCount={selectedCount}
       selectionActions={[

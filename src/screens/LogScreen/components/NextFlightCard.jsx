@@ -25,7 +25,9 @@ export default function NextFlightCard({ nextFlight }) {
   const { aircraft, batteries, lastFlight } = nextFlight.query.data
 
   async function startTimedFlight() {
-    if (await startTimer(nextFlight.consumeChoice())) navigation.navigate('Timer')
+    if (!(await startTimer(nextFlight.references))) return
+    nextFlight.clearBatteries()
+    navigation.navigate('Timer')
   }
 
   return (
@@ -62,8 +64,9 @@ export default function NextFlightCard({ nextFlight }) {
         />
         {lastFlight && (
           <RepeatButton
-            nextFlight={nextFlight}
+            references={nextFlight.references}
             durationSec={lastFlight.durationSec}
+            onSaved={nextFlight.clearBatteries}
             style={styles.action}
           />
         )}

@@ -5,13 +5,13 @@ import { formatDuration } from '../../../domain/duration'
 import { useFormatters } from '../../../i18n'
 import { useDeleteFlightsMutation, useRepeatFlightMutation } from '../../../store/flights'
 import { Button, useToast } from '../../../ui'
+import { createId } from '../../../utils/createId'
 import { useFlightSavedToast } from '../../components/flights/useFlightSavedToast'
 import { useWrite } from '../../hooks/useWrite'
 
-// A save completes between the two presses of a double tap, so a pending flag would not catch it.
-const DOUBLE_TAP_WINDOW_MS = 1000
+const DOUBLE_TAP_WINDOW_MS = 600
 
-export default function RepeatButton({ nextFlight, durationSec, style }) {
+export default function RepeatButton({ references, durationSec, onSaved, style }) {
   const { t } = useTranslation('log')
   const { formatSpokenDuration } = useFormatters()
   const showToast = useToast()
@@ -19,25 +19,27 @@ export default function RepeatButton({ nextFlight, durationSec, style }) {
   const runWrite = useWrite()
   const [repeatFlight] = useRepeatFlightMutation()
   const [deleteFlights] = useDeleteFlightsMutation()
-  const lastPressMsRef = useRef(-Infinity)
+  // A ref, because the second press of a double tap can precede the next render.
+  const isLockedRef = useRef(false)
 
   async function undoRepeat(id) {
     if (await runWrite(deleteFlights, { ids: [id] })) showToast({ message: t('repeat.undone') })
   }
 
   async function saveRepeat() {
-    const isWithinWindow = performance.now() - lastPressMsRef.current < DOUBLE_TAP_WINDOW_MS
-    // A pack that was chosen since the last press shows that this is another flight.
-    if (isWithinWindow && nextFlight.batteryIds.length === 0) return
-    lastPressMsRef.current = performance.now()
-
-    const id = nextFlight.flightId
-    const result = await runWrite(repeatFlight, { ...nextFlight.consumeChoice(), id, durationSec })
-    if (result)
-      showSavedToast(result.data.dueTasks, {
-        label: t('common:undo'),
-        onPress: () => undoRepeat(id),
-      })
+    if (isLockedRef.current) return
+    isLockedRef.current = true
+    const id = createId()
+    const result = await runWrite(repeatFlight, { ...references, id, durationSec })
+    if (result) {
+      onSaved()
+      // A save completes between the two presses of a double tap, so the lock outlasts it. The
+      // toast waits too: on a small screen its Undo covers this button.
+      await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_WINDOW_MS))
+      const undoAction = { label: t('common:undo'), onPress: () => undoRepeat(id) }
+      showSavedToast(result.data.dueTasks, undoAction)
+    }
+    isLockedRef.current = false
   }
 
   return (

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { joinBatteryLabels } from '../../../domain/flights'
 import { READABLE_COLUMN, SPACING, useSizeClass, useStyles } from '../../../styles'
 import { Button, Header, Screen, Text } from '../../../ui'
+import { joinDetails } from '../../../utils/text'
 import AircraftPicture from '../../components/photos/AircraftPicture'
 import { useTimerButtons } from '../../components/timer/useTimerButtons'
 
@@ -15,7 +16,7 @@ import TimerDial from './TimerDial'
 
 const AVATAR_SIZE = 64
 
-export default function TimerPanel({ timer }) {
+export default function TimerPanel({ timer, site }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation('timer')
   const navigation = useNavigation()
@@ -51,7 +52,7 @@ export default function TimerPanel({ timer }) {
         {timer.aircraftName ?? t('title')}
       </Text>
       <Text color="onHeaderVariant" numberOfLines={1}>
-        {joinBatteryLabels(timer)}
+        {joinDetails(joinBatteryLabels(timer), site)}
       </Text>
     </View>
   )

@@ -1,12 +1,15 @@
 import { useState } from 'react'
+import { View } from 'react-native'
 import sortBy from 'lodash/sortBy'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { useListFleetQuery } from '../../../store/fleet'
 import { selectToday } from '../../../store/session'
+import { SPACING, useStyles } from '../../../styles'
 import { Chip, ChipRow } from '../../../ui'
 import { getNaturalSortKey } from '../../../utils/text'
+import { useSkipWhenUnfocused } from '../../hooks/useSkipWhenUnfocused'
 
 import FleetPicker from './FleetPicker'
 import { useAddFleetRecord } from './useAddFleetRecord'
@@ -15,7 +18,7 @@ const MAX_CHIP_COUNT = 6
 
 /**
  * Chips for the `suggestions` of an aircraft, those not yet flown today first, and a picker for all
- * other batteries. `retainedIds` stay available even if they are archived. `children` are further chips.
+ * other batteries. `retainedIds` stay available even if they are archived.
  */
 export default function BatteryChips({
   suggestions,
@@ -23,10 +26,11 @@ export default function BatteryChips({
   retainedIds = [],
   excludedId,
   onToggle,
-  children,
 }) {
+  const styles = useStyles(createStyles)
   const { t } = useTranslation('batteries')
   const today = useSelector(selectToday)
+  const { skip } = useSkipWhenUnfocused()
   const addBattery = useAddFleetRecord('batteries')
   const [isPickerOpen, setIsPickerOpen] = useState(false)
 
@@ -42,14 +46,15 @@ export default function BatteryChips({
     (id) => id !== excludedId && !suggested.some((battery) => battery.id === id),
   )
   const { data: allBatteries = [] } = useListFleetQuery('batteries', {
-    skip: otherIds.length === 0,
+    skip: skip || otherIds.length === 0,
   })
   const others = allBatteries.filter((battery) => otherIds.includes(battery.id))
+  const hasNoActiveBatteries = suggestions?.length === 0
 
   return (
-    <>
+    <View style={styles.row}>
       {/* The key scrolls the row back to its start, where a picked battery appears. */}
-      <ChipRow key={otherIds.join()}>
+      <ChipRow key={otherIds.join()} style={styles.chips}>
         {[...others, ...suggested].map((battery) => (
           <Chip
             key={battery.id}
@@ -59,17 +64,16 @@ export default function BatteryChips({
             onPress={() => onToggle(battery.id)}
           />
         ))}
-        {suggestions?.length === 0 ? (
-          <Chip icon="plus" label={t('add')} onPress={addBattery} />
-        ) : (
-          <Chip
-            label={t('common:more')}
-            spokenLabel={t('more')}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        )}
-        {children}
+        {hasNoActiveBatteries && <Chip icon="plus" label={t('add')} onPress={addBattery} />}
       </ChipRow>
+      {/* Outside the scrolling row, so that it is always visible. */}
+      {!hasNoActiveBatteries && (
+        <Chip
+          label={t('common:more')}
+          spokenLabel={t('more')}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
       <FleetPicker
         kind="batteries"
         isOpen={isPickerOpen}
@@ -79,6 +83,13 @@ export default function BatteryChips({
         onSelect={(id) => !selectedIds.includes(id) && onToggle(id)}
         onClose={() => setIsPickerOpen(false)}
       />
-    </>
+    </View>
   )
+}
+
+function createStyles() {
+  return {
+    row: { flexDirection: 'row' },
+    chips: { flexGrow: 1, flexShrink: 1, flexBasis: 0, marginRight: SPACING.sm },
+  }
 }

@@ -19,6 +19,8 @@ const getItemType = (item) => (item.day ? 'day' : 'flight')
  * @param {'byDay' | 'dated' | 'singleAircraft'} props.layout `byDay` adds a header to each day.
  * @param {(flights: object[]) => string} [props.describeDay] The detail text of a day's header.
  * @param {boolean} [props.hasNextPage] The last day can be incomplete, so it gets no detail text.
+ * @param {boolean} [props.hasPreviousPage]
+ * @param {string} [props.resultKey] A change discards the scroll offset and its anchor row.
  * @param {string} [props.searchQuery] Each row shows where it matched.
  * @param {object} [props.selection] The result of `useSelection`.
  */
@@ -27,6 +29,8 @@ export default function FlightList({
   layout,
   describeDay,
   hasNextPage = false,
+  hasPreviousPage = false,
+  resultKey,
   searchQuery = '',
   selection,
   ...listProps
@@ -36,8 +40,8 @@ export default function FlightList({
   const { openDetail, openId } = useListPane()
   const openFlight = useCallback((id) => openDetail('FlightDetail', id), [openDetail])
   const items = useMemo(
-    () => (layout === 'byDay' ? insertDayHeaders(flights) : flights),
-    [flights, layout],
+    () => (layout === 'byDay' ? insertDayHeaders(flights, hasPreviousPage) : flights),
+    [flights, layout, hasPreviousPage],
   )
 
   function renderItem({ item }) {
@@ -62,6 +66,7 @@ export default function FlightList({
 
   return (
     <RecordList
+      key={resultKey}
       data={items}
       getItemType={getItemType}
       renderItem={renderItem}

@@ -9,8 +9,15 @@ import { joinDetails, joinSpokenParts, matchesQuery } from '../../../utils/text'
 import AircraftPicture from '../photos/AircraftPicture'
 import RecordRow from '../RecordRow'
 
-function findMatchingText({ conditions, site, notes }, searchQuery) {
-  return searchQuery && [conditions, site, notes].find((text) => matchesQuery(text, searchQuery))
+/** The subtitle that holds the match, or undefined if only the aircraft's name matches. */
+function findMatchingText(flight, searchQuery) {
+  const isMatch = (text) => matchesQuery(text, searchQuery)
+  const context = [flight.conditions, flight.site].find(isMatch)
+  if (!context) return isMatch(flight.notes) ? flight.notes : undefined
+
+  // The search does not cover battery labels, so they must not take the highlight.
+  const batteryLabels = joinBatteryLabels(flight)
+  return isMatch(batteryLabels) ? context : joinDetails(batteryLabels, context)
 }
 
 function FlightRow({ flight, layout, today, searchQuery, ...rowProps }) {
@@ -21,7 +28,7 @@ function FlightRow({ flight, layout, today, searchQuery, ...rowProps }) {
   const isSingleAircraft = layout === 'singleAircraft'
 
   const title = isSingleAircraft ? `${formatDay(date, today)}, ${time}` : aircraftName
-  const matchingText = findMatchingText(flight, searchQuery)
+  const matchingText = searchQuery && findMatchingText(flight, searchQuery)
   const context = isSingleAircraft ? site || conditions : conditions || site
   const subtitle = matchingText || joinDetails(joinBatteryLabels(flight), context)
   const caption = layout === 'dated' ? formatDate(date, 'short', today) : !isSingleAircraft && time

@@ -1,5 +1,4 @@
-import { useCallback, useState } from 'react'
-import { useFocusEffect } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
 
 import { getElapsedSec } from '../../../domain/timer'
 
@@ -10,15 +9,14 @@ const TICK_INTERVAL_MS = 200
 export function useElapsedSec(timer) {
   const [elapsedSec, setElapsedSec] = useState(() => getElapsedSec(timer, Date.now()))
 
-  useFocusEffect(
-    useCallback(() => {
-      const updateElapsedSec = () => setElapsedSec(getElapsedSec(timer, Date.now()))
-      updateElapsedSec()
-      if (!timer.running) return undefined
-      const intervalId = setInterval(updateElapsedSec, TICK_INTERVAL_MS)
-      return () => clearInterval(intervalId)
-    }, [timer]),
-  )
+  // It also ticks on a covered screen, which a back gesture reveals before it regains focus.
+  useEffect(() => {
+    const updateElapsedSec = () => setElapsedSec(getElapsedSec(timer, Date.now()))
+    updateElapsedSec()
+    if (!timer.running) return undefined
+    const intervalId = setInterval(updateElapsedSec, TICK_INTERVAL_MS)
+    return () => clearInterval(intervalId)
+  }, [timer])
 
   return elapsedSec
 }
