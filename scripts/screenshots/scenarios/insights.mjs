@@ -1,16 +1,24 @@
+const TWO_YEARS_MS = 2 * 365 * 24 * 60 * 60 * 1000
+
 async function openInsights({ t, openApp, press }, query) {
   await openApp(query)
   await press(t('log:insights'))
 }
 
+function scrollToCenter(element) {
+  element.scrollIntoView({ block: 'center' })
+}
+
 function scrollToHeading({ locate }, name) {
-  return locate('heading', name).evaluate((heading) => heading.scrollIntoView({ block: 'center' }))
+  return locate('heading', name).evaluate(scrollToCenter)
 }
 
 export async function captureInsights(driver) {
   const { t, press, capture } = driver
   await openInsights(driver, 'sample=demo')
   await capture('insights')
+  await driver.page.getByText(t('insights:highlights.topMonth')).evaluate(scrollToCenter)
+  await capture('insights-highlights')
   await scrollToHeading(driver, t('insights:calendar.title'))
   await capture('insights-calendar')
   await press(t('report:title'))
@@ -25,6 +33,7 @@ export async function captureLargeLogbook(driver) {
   await press(t('insights:metrics.minutes'), 'radio')
   await capture('insights-large-minutes')
   await press(t('insights:periods.allTime'), 'radio')
+  await driver.locate('heading', t('insights:timeline.year.title')).waitFor()
   await capture('insights-large-all-time')
   await scrollToHeading(driver, t('insights:calendar.title'))
   await capture('insights-large-calendar')
@@ -38,6 +47,14 @@ export async function captureLargeLogbook(driver) {
 export async function captureOneFlight(driver) {
   await openInsights(driver, 'sample=1')
   await driver.capture('insights-one-flight')
+}
+
+export async function captureNoResults({ t, openApp, advanceClock, press, capture }) {
+  await openApp('sample=1')
+  await advanceClock(TWO_YEARS_MS)
+  await openApp('sample=1')
+  await press(t('log:insights'))
+  await capture('insights-no-results')
 }
 
 export async function captureEmpty(driver) {

@@ -8,6 +8,9 @@ import { renderHtml } from './html'
  * @property {string} [total] The column's cell in a closing row.
  */
 
+// A table of up to this many rows stays on one page.
+const SHORT_TABLE_ROW_COUNT = 8
+
 export function renderSection(title, ...content) {
   return renderHtml`<section><h2>${title}</h2>${content}</section>`
 }
@@ -50,7 +53,7 @@ export function renderTable(rows, optionalColumns) {
     columns.some((column) => column.total) &&
     renderHtml`<tr class="total">${renderCells('td', (column) => column.total)}</tr>`
 
-  return renderHtml`<table>
+  return renderHtml`<table class="${rows.length <= SHORT_TABLE_ROW_COUNT && 'short'}">
     <thead><tr>${renderCells('th', (column) => column.title)}</tr></thead>
     <tbody>${rows.map(renderRow)}${totalRow}</tbody>
   </table>`

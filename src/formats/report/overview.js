@@ -10,8 +10,9 @@ export function getTitle({ isSingleAircraft, aircraft }, { t }) {
   return isSingleAircraft ? aircraft[0].name : t('report:document.title')
 }
 
-function describePeriod({ fromDate, toDate }, { t, formatters: { formatDate } }) {
-  return fromDate ? `${formatDate(fromDate)} – ${formatDate(toDate)}` : t('report:document.allTime')
+function describePeriod({ filter, timeline: { buckets } }, { t, formatters: { formatMonth } }) {
+  if (!filter.fromDate) return t('report:document.allTime')
+  return `${formatMonth(buckets[0].id)} – ${formatMonth(buckets.at(-1).id)}`
 }
 
 export function renderHeader(report, localization) {
@@ -26,7 +27,7 @@ export function renderHeader(report, localization) {
       <span>${t('report:document.createdOn', { date: formatters.formatDate(report.today) })}</span>
     </div>
     <h1>${getTitle(report, localization)}</h1>
-    <p>${joinDetails(subject, describePeriod(report.insights.filter, localization))}</p>
+    <p>${joinDetails(subject, describePeriod(report.insights, localization))}</p>
   </header>`
 }
 
@@ -49,7 +50,5 @@ export function renderCharts({ charts }) {
   if (charts.length === 0) return null
   const renderChart = ({ title, imageUri }) =>
     renderHtml`<figure><h3>${title}</h3><img alt="${title}" src="${imageUri}"></figure>`
-  const renderColumn = (columnIndex) =>
-    renderHtml`<div>${charts.filter((_, index) => index % 2 === columnIndex).map(renderChart)}</div>`
-  return renderHtml`<div class="charts">${renderColumn(0)}${renderColumn(1)}</div>`
+  return renderHtml`<div class="charts">${charts.map(renderChart)}</div>`
 }

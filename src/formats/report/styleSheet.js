@@ -29,14 +29,12 @@ const BASE_RULES = renderHtml`
   }
   .totals strong { display: block; font-size: 17pt; color: var(--navy); white-space: nowrap; }
 
-  .charts { display: flex; justify-content: space-between; margin-top: 6pt; break-inside: avoid; }
-  .charts > div { display: flex; flex-direction: column; width: 49%; }
-  figure {
-    flex-grow: 1; margin-top: 10pt; padding: 10pt 12pt;
-    border: 0.75pt solid var(--rule); border-radius: 8pt;
+  .charts {
+    display: grid; grid-template-columns: 1fr 1fr; gap: 10pt; margin-top: 16pt; break-inside: avoid;
   }
+  figure { min-width: 0; padding: 10pt 12pt; border: 0.75pt solid var(--rule); border-radius: 8pt; }
   h3 { margin-bottom: 6pt; font-size: 10pt; color: var(--navy); }
-  img { display: block; width: 100%; max-height: 230pt; object-fit: contain; }
+  img { display: block; width: 100%; max-height: 215pt; object-fit: contain; }
 
   section { margin-top: 20pt; }
   h2 { margin-bottom: 5pt; font-size: 14pt; color: var(--navy); }
@@ -46,6 +44,7 @@ const BASE_RULES = renderHtml`
   .detail { font-size: 8pt; color: var(--secondary); white-space: pre-line; }
 
   table { width: 100%; border-spacing: 0; }
+  table.short { break-inside: avoid; }
   thead { display: table-header-group; break-inside: avoid; break-after: avoid; }
   tr { break-inside: avoid; }
   th, td { padding: 3.5pt 6pt; text-align: left; vertical-align: baseline; }
@@ -55,10 +54,10 @@ const BASE_RULES = renderHtml`
   }
   td { border-bottom: 0.5pt solid var(--rule); }
   .text { min-width: 88pt; }
-  .wide { width: 40%; }
+  .wide { width: 50%; }
   .date, .figure { width: 1%; white-space: nowrap; }
-  .figure { text-align: right; }
-  .total { break-before: avoid; }
+  .figure { min-width: 56pt; padding-left: 12pt; text-align: right; }
+  tbody tr:nth-child(2), tbody tr:last-child { break-before: avoid; }
   .total td { border-top: 0.5pt solid var(--navy); border-bottom: 0; font-weight: 700; }
 
   footer {

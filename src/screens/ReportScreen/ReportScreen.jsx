@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
@@ -14,16 +13,17 @@ import { useSkipWhenUnfocused } from '../hooks/useSkipWhenUnfocused'
 
 import ReportBody from './components/ReportBody'
 
-function getInitialScope({ aircraftId = null, period } = {}) {
+/** Until a period is chosen, the report on one aircraft covers its whole history. */
+function completeScope({ aircraftId = null, period }) {
   return { aircraftId, period: period ?? (aircraftId ? ALL_TIME : DEFAULT_PERIOD) }
 }
 
 /** Takes the optional params `aircraftId` and `period`. */
-export default function ReportScreen({ route }) {
+export default function ReportScreen({ navigation, route }) {
   const { t } = useTranslation('report')
   const backAction = useBackAction()
   const isPremium = useSelector(selectIsPremium)
-  const [scope, setScope] = useState(getInitialScope(route.params))
+  const scope = completeScope(route.params ?? {})
   const queryOptions = { skip: useSkipWhenUnfocused().skip || !isPremium }
   const reportQuery = useGetReportQuery(scope, queryOptions)
   const yearsQuery = useListFlownYearsQuery(undefined, queryOptions)
@@ -39,7 +39,7 @@ export default function ReportScreen({ route }) {
               years={years}
               scope={scope}
               isStale={reportQuery.isFetching}
-              onScopeChange={setScope}
+              onScopeChange={navigation.setParams}
             />
           )}
         </QueryResult>

@@ -43,14 +43,14 @@ export default function ReportBody({ report, years, scope, isStale, onScopeChang
         <PeriodChips
           years={years}
           value={scope.period}
-          onChange={(period) => onScopeChange({ ...scope, period })}
+          onChange={(period) => onScopeChange({ period })}
           style={styles.chips}
         />
         <AircraftScopeRow
           aircraft={report.isSingleAircraft ? report.aircraft[0] : null}
-          onChange={(aircraftId) => onScopeChange({ ...scope, aircraftId })}
+          onChange={(aircraftId) => onScopeChange({ aircraftId })}
         />
-        <ReportContents report={report} />
+        <ReportContents report={report} period={scope.period} />
         <ReportCharts ref={chartsRef} insights={report.insights} />
       </ScrollBody>
       <FileExportFooter

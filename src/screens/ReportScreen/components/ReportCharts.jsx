@@ -10,15 +10,27 @@ import HeatMap from '../../components/charts/HeatMap'
 import Ranking from '../../components/charts/Ranking'
 import TimelineChart from '../../components/charts/TimelineChart'
 
+// About the height of the heat map, which is printed beside it.
+const SINGLE_TIMELINE_HEIGHT = 250
+
 function listCharts(insights, t) {
-  if (insights.totals.flightCount === 0) return []
+  const { timeline, totals } = insights
+  if (totals.flightCount === 0) return []
   // A ranking of one entry compares nothing, and the report's tables give its figure.
   const rankedKinds = ['aircraft', 'batteries'].filter((kind) => insights[kind].length > 1)
+  // The page has two columns, so the minutes complete an odd number of charts.
+  const metrics = rankedKinds.length === 1 ? ['flights', 'minutes'] : ['flights']
   return [
-    {
-      title: t(`timeline.${insights.timeline.unit}.flights`),
-      element: <TimelineChart timeline={insights.timeline} metric="flights" height={220} />,
-    },
+    ...metrics.map((metric) => ({
+      title: t(`timeline.${timeline.unit}.${metric}`),
+      element: (
+        <TimelineChart
+          timeline={timeline}
+          metric={metric}
+          height={metrics.length === 1 ? SINGLE_TIMELINE_HEIGHT : undefined}
+        />
+      ),
+    })),
     { title: t('calendar.title'), element: <HeatMap insights={insights} /> },
     ...rankedKinds.map((kind) => ({
       title: t(`rankings.${kind}`),

@@ -6,8 +6,9 @@ import { useFormatters } from '../../../i18n'
 import { SPACING, useStyles } from '../../../styles'
 import { Banner, Card, Icon, Text } from '../../../ui'
 import { joinSpokenParts } from '../../../utils/text'
+import { getPeriodLabel } from '../../components/charts/PeriodChips'
 
-export default function ReportContents({ report }) {
+export default function ReportContents({ report, period }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation('report')
   const { formatNumber } = useFormatters()
@@ -24,7 +25,14 @@ export default function ReportContents({ report }) {
   }))
 
   return (
-    <Card title={t('contents.title')}>
+    <Card
+      title={t('contents.title')}
+      trailing={
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {getPeriodLabel(t, period)}
+        </Text>
+      }
+    >
       {sections.map(({ key, icon, title, count }) => (
         <View
           key={key}

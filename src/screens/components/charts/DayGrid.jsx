@@ -14,7 +14,7 @@ const DAYS_PER_WEEK = 7
 const MAX_WEEKS_PER_MONTH = 6
 const CELL_FILL_RATIO = 0.84
 const CELL_RADIUS_RATIO = 0.22
-const SIX_COLUMN_MIN_WIDTH = 460
+const SIX_COLUMN_MIN_WIDTH = 560
 
 /** A small calendar for each of `months`, with one cell per day. Both props hold buckets. */
 export default function DayGrid({ months, days }) {

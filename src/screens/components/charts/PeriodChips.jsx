@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { ALL_TIME, DEFAULT_PERIOD } from '../../../domain/insights'
 import { Chip, ChipRow } from '../../../ui'
 
+export function getPeriodLabel(t, period) {
+  return typeof period === 'number' ? String(period) : t(`insights:periods.${period}`)
+}
+
 /** Selects a `Period`: the last 12 months, all time, or one of `years`. */
 export default function PeriodChips({ years, value, onChange, style }) {
   const { t } = useTranslation('insights')
@@ -13,7 +17,7 @@ export default function PeriodChips({ years, value, onChange, style }) {
           key={period}
           role="radio"
           icon={null}
-          label={typeof period === 'number' ? String(period) : t(`periods.${period}`)}
+          label={getPeriodLabel(t, period)}
           isSelected={period === value}
           onPress={() => onChange(period)}
         />
