@@ -1,6 +1,16 @@
-export async function captureList({ t, openApp, openTab, press, longPress, fill, capture }) {
+export async function captureList({
+  t,
+  openApp,
+  openTab,
+  locate,
+  press,
+  longPress,
+  fill,
+  capture,
+}) {
   await openApp('sample=demo')
   await openTab('Maintenance')
+  await locate('heading', t('maintenance:groups.due')).waitFor()
   await capture('maintenance')
   await longPress(/^Grease main gear, /)
   await press(/^Check control linkages, /)
@@ -16,9 +26,10 @@ export async function captureList({ t, openApp, openTab, press, longPress, fill,
   await capture('maintenance-no-results')
 }
 
-export async function captureTask({ t, openApp, openTab, press, fill, capture }) {
+export async function captureTask({ t, openApp, openTab, locate, press, fill, capture }) {
   await openApp('sample=demo&notifications=denied')
   await openTab('Maintenance')
+  await locate('heading', t('maintenance:groups.due')).waitFor()
   await capture('maintenance-permission-denied')
   await press(/^Grease main gear, /)
   await capture('task-detail')
@@ -46,6 +57,19 @@ export async function captureRepair({ t, openApp, openTab, press, scrollTo, capt
   await capture('repair-form')
 }
 
+export async function captureArchived({ t, openApp, openTab, press, scrollTo, capture }) {
+  await openApp('sample=demo')
+  await openTab('Aircraft')
+  await press(/^Logo 550, /)
+  await press(t('ui:moreOptions'))
+  await press(t('fleet:archive'))
+  await scrollTo(t('maintenance:aircraft.showAll'))
+  await press(t('maintenance:aircraft.showAll'))
+  await capture('maintenance-archived')
+  await press(/^Grease main gear, Logo 550/)
+  await capture('task-detail-archived')
+}
+
 export async function captureRefund({ t, openApp, openTab, press, capture }) {
   await openApp('sample=demo&billing=refunded')
   await openTab('Maintenance')
@@ -53,13 +77,16 @@ export async function captureRefund({ t, openApp, openTab, press, capture }) {
   await capture('mark-done-locked')
 }
 
-export async function captureFirstTask({ t, openApp, openTab, press, fill, capture }) {
+export async function captureFirstTask({ t, openApp, openTab, locate, press, fill, capture }) {
+  const waitUntilToastCloses = () => locate('alert').waitFor({ state: 'hidden' })
   await openApp()
   await openTab('Maintenance')
   await capture('maintenance-no-aircraft')
   await press(t('aircraft:add'))
   await fill(t('aircraft:form.name'), 'ASW 28')
   await press(t('aircraft:form.save'))
+  await locate('button', t('maintenance:task.add')).waitFor()
+  await waitUntilToastCloses()
   await capture('maintenance-empty')
   await press(t('maintenance:task.add'))
   await press(t('maintenance:task.save'))
@@ -73,5 +100,6 @@ export async function captureFirstTask({ t, openApp, openTab, press, fill, captu
   await press(t('premium:notNow'))
   await press(t('maintenance:task.save'))
   await press(t('maintenance:add'))
+  await waitUntilToastCloses()
   await capture('maintenance-add')
 }

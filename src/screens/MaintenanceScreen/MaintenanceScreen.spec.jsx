@@ -166,6 +166,20 @@ describe('reminders', () => {
     expect(await services.reminders.getPermission()).toBe('granted')
   })
 
+  it('clear the aircraft filter when one is tapped', async () => {
+    const { user, services } = await renderTab({
+      aircraft: [buildAircraft({ name: 'ASW 28' })],
+      tasks: [buildTask()],
+    })
+    await user.press(getButton('Filter by aircraft'))
+    await user.press(getOption('ASW 28'))
+
+    await act(async () => services.reminders.pressNotification())
+    await advanceTime()
+
+    expect(getButton(/^Check control linkages, /)).toBeOnTheScreen()
+  })
+
   it('open the Maintenance tab from another screen when one is tapped', async () => {
     const { user, services } = await renderApp({ tasks: [buildTask()] })
     await user.press(getButton('Settings'))

@@ -1,3 +1,5 @@
+import partition from 'lodash/partition'
+
 import { REMINDER_TIME } from '../../domain/maintenance'
 import { getToday, toDeviceDate } from '../../domain/time'
 import { selectIsPremium } from '../premium'
@@ -21,15 +23,16 @@ async function canNotify({ services, getState }) {
   return selectIsPremium(getState()) && (await services.reminders.getPermission()) === 'granted'
 }
 
-async function listExpectedReminders(context) {
+/** The reminders of today and later dates, soonest first. */
+async function listDateReminders(context) {
   if (!(await canNotify(context))) return []
   const tasks = await context.repository.tasks.listWithDateReminder(getToday())
   const { t } = getLocalization(context)
-  return tasks
-    .map((task) => ({ task, when: toDeviceDate(task.dueDate, REMINDER_TIME) }))
-    .filter(({ when }) => when.getTime() > Date.now())
-    .slice(0, MAX_SCHEDULED_COUNT)
-    .map(({ task, when }) => ({ id: task.id, when, text: createReminderText(t, task) }))
+  return tasks.map((task) => ({
+    id: task.id,
+    when: toDeviceDate(task.dueDate, REMINDER_TIME),
+    text: createReminderText(t, task),
+  }))
 }
 
 /**
@@ -41,8 +44,17 @@ async function listExpectedReminders(context) {
  */
 export async function reconcileReminders(context, scheduledJsonById) {
   const { reminders } = context.services
-  const expectedReminders = await listExpectedReminders(context)
-  const expectedIds = expectedReminders.map((reminder) => reminder.id)
+  const [futureReminders, elapsedReminders] = partition(
+    await listDateReminders(context),
+    ({ when }) => when.getTime() > Date.now(),
+  )
+  const expectedReminders = futureReminders.slice(0, MAX_SCHEDULED_COUNT)
+  const isChanged = (reminder) =>
+    scheduledJsonById.has(reminder.id) &&
+    scheduledJsonById.get(reminder.id) !== JSON.stringify(reminder)
+  // Android can deliver an inexact alarm late, so one that is still pending after its time is kept.
+  const delayedReminders = elapsedReminders.filter((reminder) => !isChanged(reminder))
+  const expectedIds = [...expectedReminders, ...delayedReminders].map((reminder) => reminder.id)
   const pendingIds = await reminders.listScheduledIds()
 
   for (const id of pendingIds) {

@@ -85,6 +85,17 @@ describe('a date reminder', () => {
     expect(reminders.listDisplayed()).toEqual([])
   })
 
+  it('is not cancelled while the system delays it past 09:00', async () => {
+    const { reminders, runUseCase } = await startLogbook({ tasks: [task] })
+    jest.spyOn(reminders, 'listScheduledIds').mockResolvedValue([task.id])
+    const cancel = jest.spyOn(reminders, 'cancel')
+
+    jest.setSystemTime(Date.parse('2027-06-20T09:05:00+02:00'))
+    await runUseCase(resumeApp)
+
+    expect(cancel).not.toHaveBeenCalled()
+  })
+
   it('is rescheduled in a new language', async () => {
     const { reminders, runUseCase } = await startLogbook({ tasks: [task] })
 
@@ -104,6 +115,7 @@ describe('a date reminder', () => {
 
   it.each([
     ['it is switched off', saveTask, { id: task.id, remind: false }],
+    ['its task moves to today after 09:00', saveTask, { id: task.id, dueDate: TODAY }],
     ['its task is deleted', deleteMaintenanceRecords, { taskIds: [task.id] }],
     [
       'its task is done',
