@@ -8,7 +8,7 @@ const CLEAN_ROWS = [
 const MIXED_ROWS = [
   ...CLEAN_ROWS,
   '2023-07-08,11:00,Timber,0:07:40,3S 2200 A,Lakeside,',
-  `2022-08-13,18:20,Mini Talon,0:12:05,,${'The meadow behind the old mill, '.repeat(3)},`,
+  `2022-08-13,18:20,Mini Talon,0:12:05,,${'The meadow behind the old mill. '.repeat(3)},`,
   '2024-06-31,09:40,Timber,0:07:02,,,',
   '2024-07-02,09:40,Timber,about five,,,',
 ]
@@ -44,6 +44,7 @@ export async function captureCleanFile(driver) {
   await openImport(driver)
   await capture('import-pick')
   await chooseFiles(driver, createFile('Flights.xlsx', ['PK\x03\x04']))
+  await driver.page.getByText('Flights.xlsx').waitFor()
   await capture('import-refused')
   await chooseFiles(driver, createFile('Flights.csv', [HEADER, ...CLEAN_ROWS]))
   await locate('button', t('import:review.submit', { count: 4 })).waitFor()
@@ -60,7 +61,7 @@ export async function captureCleanFile(driver) {
 }
 
 export async function captureCorrections(driver) {
-  const { t, openApp, openTab, press, fill, page, capture } = driver
+  const { t, openApp, openTab, press, fill, page, locate, capture } = driver
   await openApp()
   await press(t('log:firstLaunch.addAircraft'))
   await fill(t('aircraft:form.name'), 'Extra 330')
@@ -77,7 +78,15 @@ export async function captureCorrections(driver) {
     createFile('Flights 2024.csv', [HEADER, ...CLEAN_ROWS]),
     createFile('Timber-2027-05-01.csv', SHORT_LOG),
   )
+  await locate('heading', t('import:sections.problems')).waitFor()
   await capture('import-review-problems')
+  const truncatedLine = t('import:location', { file: 'Flights.csv', line: 7 })
+  await scrollToRow(driver, truncatedLine)
+  await press(truncatedLine)
+  await capture('import-truncated-text')
+  await press(t('close'))
+  await scrollToRow(driver, /^Easy Glider, /)
+  await capture('import-review-free-limit')
   await scrollToRow(driver, t('import:reduction.title', { name: 'Extra 330' }), 'switch')
   await capture('import-review-fleet')
   await scrollToRow(driver, /^3S 2200 A, /)
@@ -91,18 +100,20 @@ export async function captureCorrections(driver) {
 }
 
 export async function captureQuestions(driver) {
-  const { t, press, capture } = driver
+  const { t, press, locate, capture } = driver
   await openImport(driver)
   await chooseFiles(
     driver,
     createFile('Season.csv', ['03/04/2026;Timber;0:06:10', '05/04/2026;Timber;0:07:02']),
     createFile('maiden.csv', SHORT_LOG),
   )
+  await locate('button', t('import:columns.confirm')).waitFor()
   await capture('import-columns')
   await press(t('import:columns.untitled', { number: 2 }))
   await capture('import-column-picker')
   await press(t('import:fields.aircraft'), 'radio')
   await press(t('import:columns.confirm'))
+  await locate('button', t('import:questions.skip')).waitFor()
   await capture('import-question-date')
   await press(t('import:questions.skip'))
   await capture('import-question-aircraft')

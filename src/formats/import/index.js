@@ -2,10 +2,10 @@ import sumBy from 'lodash/sumBy'
 
 import { decodeFile } from './decodeFile'
 import { detectLayout } from './layout'
-import { MAX_IMPORT_ROW_COUNT } from './limits'
 import { createRadioFlights } from './radioFlights'
 import { isRadioLog, readRadioLog } from './radioLog'
 import { readSheet } from './sheet'
+import { createTotalLimiter } from './totalLimiter'
 
 export { assignField, IMPORT_FIELDS } from './columns'
 export { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT, MAX_IMPORT_TOTAL_BYTES } from './limits'
@@ -107,9 +107,9 @@ export function parseFlightFiles(files, options) {
  */
 export function* parseFlightFilesInSteps(files, options) {
   const totalByteCount = Math.max(1, sumBy(files, 'bytes.length'))
+  const applyTotalLimits = createTotalLimiter()
   const results = []
   let completedByteCount = 0
-  let totalRowCount = 0
   for (const [fileIndex, file] of files.entries()) {
     const source = { file: file.name, fileIndex }
     const steps = readFile(file, source, options?.files?.[fileIndex] ?? {})
@@ -118,10 +118,7 @@ export function* parseFlightFilesInSteps(files, options) {
       yield (completedByteCount + step.value * file.bytes.length) / totalByteCount
       step = steps.next()
     }
-    const isWithinLimit = totalRowCount + countRows(step.value) <= MAX_IMPORT_ROW_COUNT
-    const result = isWithinLimit ? step.value : { kind: step.value.kind, cause: 'tooManyRows' }
-    totalRowCount += countRows(result)
-    results.push(completeResult(result, source))
+    results.push(completeResult(applyTotalLimits(step.value, file), source))
     completedByteCount += file.bytes.length
     yield completedByteCount / totalByteCount
   }
@@ -143,11 +140,6 @@ function* readFile(file, source, answers) {
   const layout = detectLayout(text)
   const readText = isRadioLog(layout) ? readRadioLog : readSheet
   return yield* readText(text, layout, source, answers)
-}
-
-function countRows({ flights = [], segments = [], errors = [] }) {
-  const unreadableLines = errors.filter(({ cause }) => cause !== 'textTooLong')
-  return flights.length + segments.length + unreadableLines.length
 }
 
 /** Adds what all kinds of file share: the aircraft question, and an error for each question. */

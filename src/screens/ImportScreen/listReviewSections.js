@@ -12,10 +12,9 @@ const COLLAPSED_ITEM_COUNT = { aircraft: 6, flights: 50, default: 3 }
 
 /** The sections of the review, as `{ name, rowType, items, note, warning }`. */
 export function listReviewSections(t, { review, plan, fileOptions }) {
-  const [truncations, problems] = partition(review.errors, { cause: 'textTooLong' })
+  const [truncations, problems] = partition(listVisibleErrors(review), { cause: 'textTooLong' })
   const [fileProblems, lineProblems] = partition(problems, isFileProblem)
   const [untickedEntries, entries] = partition(plan.entries, getUntickedReason)
-  const sortNames = (names) => sortBy(names, ({ text }) => getNaturalSortKey(text))
   const hasUnlinkedLabel = plan.batteryLabels.some(({ key }) => !plan.mapping.batteryByKey.get(key))
 
   return [
@@ -56,9 +55,24 @@ export function flattenSections(sections, expandedNames) {
   })
 }
 
+/** An SD card holds many logs of 0 s. They are worth a line only if no flight was found at all. */
+function listVisibleErrors({ errors, files, entries }) {
+  const isEmptyLog = ({ cause, fileIndex }) =>
+    cause === 'noFlights' && files[fileIndex].kind === 'radioLog'
+  return entries.length === 0 ? errors : errors.filter((error) => !isEmptyLog(error))
+}
+
 /** These come first, so that a collapsed section does not hide a whole file behind single lines. */
 function isFileProblem(error) {
   return error.line === null || QUESTION_CAUSES.includes(error.cause)
+}
+
+/** Names without a match come first, because they need the pilot's attention. */
+function sortNames(names) {
+  return sortBy(names, [
+    ({ matchedId }) => matchedId !== null,
+    ({ text }) => getNaturalSortKey(text),
+  ])
 }
 
 function describeArchived(t, messageKey, kind, newRecords) {

@@ -13,6 +13,7 @@ export default function MappingRow({ kind, name, mapping, onPress }) {
 
   function describeTarget() {
     if (!record) return t('mapping.noBattery')
+    if (!record.isDraft && getName(record) === name.text) return t('mapping.known')
     if (record.id !== getDraftId(name.key)) return t('mapping.existing', { name: getName(record) })
     return t(kind === 'aircraft' ? `mapping.newTypes.${record.type}` : 'batteries:form.newTitle')
   }
