@@ -57,7 +57,7 @@ export async function captureExports({ t, openApp, openTab, press, page, capture
 }
 
 export async function captureRestore(driver) {
-  const { t, press, locate, capture } = driver
+  const { t, page, press, locate, capture } = driver
   await openExport(driver, 'sample=demo')
   await press(t('export:rows.restore.title'))
   await capture('restore')
@@ -67,6 +67,16 @@ export async function captureRestore(driver) {
   await press(t('backup:confirmation.replace'))
   await locate('heading', t('backup:success.title')).waitFor()
   await capture('restore-success')
+
+  // The preview keeps its files, and so the restored photos, in IndexedDB.
+  await page.evaluate(
+    'indexedDB.databases().then((all) => all.forEach(({ name }) => indexedDB.deleteDatabase(name)))',
+  )
+  await openExport(driver, 'sample=demo')
+  await press(t('export:rows.backup.title'))
+  await press(t('save'))
+  await page.getByText(t('fileExport.saved')).waitFor()
+  await capture('backup-missing-photos')
 }
 
 export async function captureRefusals(driver) {

@@ -62,7 +62,8 @@ export default function RestoreScreen({ navigation }) {
       <ProgressDialog
         isOpen={isRunning}
         title={t(status === 'verified' ? 'restore.restoring' : 'restore.checking')}
-        fraction={fraction}
+        // A spinner until the first step: copying and extracting report no progress.
+        fraction={fraction > 0 ? fraction : undefined}
       />
     </Screen>
   )

@@ -46,7 +46,8 @@ export default function BackupPanel({ recordCounts }) {
 
   return (
     <>
-      <ScrollBody>
+      {/* A new key resets the scroll offset, which brings the warning into view. */}
+      <ScrollBody key={missingPhotoCount}>
         {missingPhotoCount > 0 && (
           <Banner
             tone="warning"
