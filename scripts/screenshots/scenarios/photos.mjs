@@ -70,7 +70,7 @@ async function saveFlightWithPhotos(driver) {
 }
 
 export async function captureAircraftPhoto(driver) {
-  const { t, openApp, openTab, press, capture } = driver
+  const { t, locate, openApp, openTab, press, capture } = driver
   await openApp('sample=demo')
   await openTab('Aircraft')
   await press(/^Extra 330, /)
@@ -78,9 +78,10 @@ export async function captureAircraftPhoto(driver) {
   await addPhotos(driver, 1)
   await capture('photos-aircraft-form')
   await press(t('aircraft:form.save'))
-  await driver.locate('button', t('aircraft:viewPhoto')).waitFor()
+  await locate('button', t('aircraft:viewPhoto')).waitFor()
   await capture('photos-aircraft-detail')
   await openApp('sample=demo')
+  await locate('button', /^Extra 330, /).waitFor()
   await capture('photos-flight-rows')
   await openTab('Aircraft')
   await capture('photos-aircraft-rows')

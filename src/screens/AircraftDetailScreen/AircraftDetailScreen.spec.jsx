@@ -25,6 +25,15 @@ async function pressMenuItem(user, label) {
   await user.press(getButton(label))
 }
 
+it('opens the PDF report of this aircraft from the menu', async () => {
+  const { user } = await renderDetail({ flights: [buildFlight()], isPremium: true })
+
+  await pressMenuItem(user, 'PDF report')
+
+  expect(screen.getByRole('heading', { name: 'PDF report' })).toBeOnTheScreen()
+  expect(getButton('Aircraft, Extra 330')).toBeOnTheScreen()
+})
+
 describe('editing an aircraft', () => {
   it('shows the new name, type and target time', async () => {
     const { user } = await renderDetail()

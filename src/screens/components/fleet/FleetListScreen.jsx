@@ -39,6 +39,7 @@ export default function FleetListScreen({ kind, sortOrders, rowComponent }) {
     active: matches.filter((record) => !record.archived),
     archived: matches.filter((record) => record.archived),
   }
+  const hasFab = !selection.isActive && !searchQuery && recordsByTab.active.length > 0
 
   // "Select all" covers the current matches, and must not extend to those of another query.
   function changeSearchQuery(nextQuery) {
@@ -93,9 +94,7 @@ export default function FleetListScreen({ kind, sortOrders, rowComponent }) {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
-      {!selection.isActive && records.some((record) => !record.archived) && (
-        <Fab label={t('add')} variant={openId ? 'tonal' : 'accent'} onPress={addRecord} />
-      )}
+      {hasFab && <Fab label={t('add')} variant={openId ? 'tonal' : 'accent'} onPress={addRecord} />}
     </Screen>
   )
 }

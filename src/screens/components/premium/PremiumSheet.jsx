@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { FREE_ACTIVE_LIMIT } from '../../../domain/fleet'
+import { useSizeClass } from '../../../styles'
 import { Sheet, Text } from '../../../ui'
 
 import PremiumBenefits from './PremiumBenefits'
@@ -8,14 +9,18 @@ import PurchaseActions from './PurchaseActions'
 
 export default function PremiumSheet({ isOpen, feature, onClose }) {
   const { t } = useTranslation('premium')
+  const { isShort, isLargeText } = useSizeClass()
+  // Where height is scarce, the benefits would push the buttons off the screen.
+  const isCompact = isShort || isLargeText
 
   return (
     <Sheet isOpen={isOpen} title={t(`features.${feature}.title`)} onClose={onClose}>
       <Text color="onSurfaceVariant">
         {t(`features.${feature}.message`, { limit: FREE_ACTIVE_LIMIT[feature] })}
       </Text>
-      <PremiumBenefits />
+      {!isCompact && <PremiumBenefits />}
       <PurchaseActions onDismiss={onClose} />
+      {isCompact && <PremiumBenefits />}
     </Sheet>
   )
 }
