@@ -1,3 +1,5 @@
+// The preview writes the 10,000 sample flights before it renders.
+const LARGE_SAMPLE_TIMEOUT_MS = 90_000
 const TWO_YEARS_MS = 2 * 365 * 24 * 60 * 60 * 1000
 
 async function openInsights({ t, openApp, press }, query) {
@@ -25,10 +27,14 @@ export async function captureInsights(driver) {
   await capture('report')
   await scrollToHeading(driver, t('insights:calendar.title'))
   await capture('report-charts')
+  await press(t('back'))
+  await press(t('insights:periods.allTime'), 'radio')
+  await capture('insights-all-time')
 }
 
 export async function captureLargeLogbook(driver) {
   const { t, press, capture } = driver
+  driver.page.setDefaultTimeout(LARGE_SAMPLE_TIMEOUT_MS)
   await openInsights(driver, 'sample=10000')
   await press(t('insights:metrics.minutes'), 'radio')
   await capture('insights-large-minutes')

@@ -30,7 +30,7 @@ const BASE_RULES = renderHtml`
   .totals strong { display: block; font-size: 17pt; color: var(--navy); white-space: nowrap; }
 
   .charts {
-    display: grid; grid-template-columns: 1fr 1fr; gap: 10pt; margin-top: 16pt; break-inside: avoid;
+    display: grid; grid-template-columns: 1fr 1fr; gap: 10pt; margin-top: 16pt;
   }
   figure { min-width: 0; padding: 10pt 12pt; border: 0.75pt solid var(--rule); border-radius: 8pt; }
   h3 { margin-bottom: 6pt; font-size: 10pt; color: var(--navy); }
@@ -46,7 +46,7 @@ const BASE_RULES = renderHtml`
   table { width: 100%; border-spacing: 0; }
   table.short { break-inside: avoid; }
   thead { display: table-header-group; break-inside: avoid; break-after: avoid; }
-  tr { break-inside: avoid; }
+  figure, tr { break-inside: avoid; }
   th, td { padding: 3.5pt 6pt; text-align: left; vertical-align: baseline; }
   th {
     border-bottom: 1pt solid var(--navy); background: var(--tint); vertical-align: bottom;

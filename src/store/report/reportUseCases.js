@@ -4,11 +4,11 @@ import sortBy from 'lodash/sortBy'
 import { ALL_TIME } from '../../domain/insights'
 import { buildReportHtml, getPageFormat, listsEachFlight } from '../../formats/report'
 import { getNaturalSortKey } from '../../utils/text'
+import { createOutputFile } from '../export'
 import { getInsights } from '../insights'
 import { assertPremium } from '../premium'
 import { selectDeviceLocale, selectToday } from '../session'
 import { getLocalization, selectCurrencyCode } from '../settings'
-import { createTemporaryDirectory } from '../temporaryFiles'
 
 const NO_TOTALS = { flightCount: 0, totalDurationSec: 0 }
 const PROGRESS_AFTER_CAPTURE = 0.4
@@ -88,8 +88,8 @@ export async function createReportFile(context, { scope, captureCharts, onProgre
   )
   onProgress?.(PROGRESS_AFTER_HTML)
 
-  const directory = await createTemporaryDirectory(services.files)
-  const outputPath = `${directory}/wingtally-report-${report.today}.pdf`
-  await services.pdf.createPdf({ html, page, outputPath })
-  return { path: outputPath, mimeType: 'application/pdf' }
+  const file = { fileName: `wingtally-report-${report.today}.pdf`, mimeType: 'application/pdf' }
+  return createOutputFile(services.files, file, (outputPath) =>
+    services.pdf.createPdf({ html, page, outputPath }),
+  )
 }

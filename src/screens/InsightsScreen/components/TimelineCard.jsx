@@ -6,12 +6,15 @@ import { Card, SegmentedControl } from '../../../ui'
 import { GRID_CARD_STYLE } from '../../components/charts/CardGrid'
 import TimelineChart, { METRIC_NAMES } from '../../components/charts/TimelineChart'
 
-const TABLET_CHART_HEIGHT = 230
+function getChartHeight({ isSplitView, isShort }) {
+  if (isSplitView) return 250
+  return isShort ? 170 : 190
+}
 
 export default function TimelineCard({ timeline }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation('insights')
-  const { isSplitView } = useSizeClass()
+  const chartHeight = getChartHeight(useSizeClass())
   const [metric, setMetric] = useState('flights')
 
   return (
@@ -27,11 +30,7 @@ export default function TimelineCard({ timeline }) {
         />
       }
     >
-      <TimelineChart
-        timeline={timeline}
-        metric={metric}
-        height={isSplitView ? TABLET_CHART_HEIGHT : undefined}
-      />
+      <TimelineChart timeline={timeline} metric={metric} height={chartHeight} />
     </Card>
   )
 }

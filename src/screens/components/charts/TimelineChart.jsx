@@ -23,6 +23,8 @@ const LABEL_HEIGHT = 16
 const LABEL_BOX_WIDTH = 56
 // The width of a digit in the `caption` variant. The labels do not scale, so that they fit.
 const CHARACTER_WIDTH = 6.75
+// BarChart clips its content, and the first label can be wider than its bar.
+const LABEL_OVERHANG = 3
 const BAR_WIDTH_RATIO = 0.76
 const MAX_BAR_WIDTH = 56
 const MIN_BAR_HEIGHT = 3
@@ -41,6 +43,7 @@ export default function TimelineChart({ timeline: { unit, buckets }, metric, hei
   const maxValue = Math.max(1, ...buckets.map(getValue))
   const slotWidth = width / buckets.length
   const barWidth = Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH)
+  const barGap = slotWidth - barWidth
   const valueWidth = formatNumber(maxValue).length * CHARACTER_WIDTH
   const isValueRotated = valueWidth > slotWidth
   const valueHeight = (isValueRotated ? valueWidth : LABEL_HEIGHT) + SPACING.xs
@@ -84,39 +87,39 @@ export default function TimelineChart({ timeline: { unit, buckets }, metric, hei
       style={[styles.chart, { height }]}
     >
       {width > 0 && (
-        <BarChart
-          data={buckets.map((bucket, index) => ({
-            ...buildBar(bucket),
-            labelComponent: () => (
-              <Text
-                variant="caption"
-                color="onSurfaceVariant"
-                allowFontScaling={false}
-                style={styles.axisLabel}
-              >
-                {getAxisLabel(bucket, index)}
-              </Text>
-            ),
-          }))}
-          width={width}
-          height={height - valueHeight - AXIS_HEIGHT}
-          yAxisExtraHeight={valueHeight}
-          maxValue={maxValue}
-          minHeight={MIN_BAR_HEIGHT}
-          barWidth={barWidth}
-          spacing={slotWidth - barWidth}
-          initialSpacing={(slotWidth - barWidth) / 2}
-          endSpacing={0}
-          barBorderTopLeftRadius={BAR_RADIUS}
-          barBorderTopRightRadius={BAR_RADIUS}
-          yAxisLabelWidth={0}
-          yAxisThickness={0}
-          xAxisColor={colors.outlineVariant}
-          hideRules
-          hideYAxisText
-          disablePress
-          disableScroll
-        />
+        <View aria-hidden style={{ marginLeft: barGap / 2 - LABEL_OVERHANG }}>
+          <BarChart
+            data={buckets.map((bucket, index) => ({
+              ...buildBar(bucket),
+              labelComponent: () => (
+                <Text
+                  variant="caption"
+                  color="onSurfaceVariant"
+                  allowFontScaling={false}
+                  style={styles.axisLabel}
+                >
+                  {getAxisLabel(bucket, index)}
+                </Text>
+              ),
+            }))}
+            width={width}
+            height={height - valueHeight - AXIS_HEIGHT}
+            yAxisExtraHeight={valueHeight}
+            maxValue={maxValue}
+            minHeight={MIN_BAR_HEIGHT}
+            barWidth={barWidth}
+            spacing={barGap}
+            initialSpacing={LABEL_OVERHANG}
+            endSpacing={0}
+            barBorderTopLeftRadius={BAR_RADIUS}
+            barBorderTopRightRadius={BAR_RADIUS}
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            hideAxesAndRules
+            disablePress
+            disableScroll
+          />
+        </View>
       )}
     </View>
   )
