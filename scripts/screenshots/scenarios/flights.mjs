@@ -1,4 +1,4 @@
-export async function captureFirstLaunch({ t, openApp, openTab, press, fill, capture }) {
+export async function captureFirstLaunch({ t, locate, openApp, openTab, press, fill, capture }) {
   await openApp()
   await capture('log-first-launch')
   for (const tabName of ['History', 'Aircraft', 'Batteries']) {
@@ -10,13 +10,14 @@ export async function captureFirstLaunch({ t, openApp, openTab, press, fill, cap
   await capture('aircraft-form-new')
   await fill(t('aircraft:form.name'), 'Extra 330')
   await press(t('aircraft:form.save'))
+  await locate('button', t('timer:start')).waitFor()
   await capture('log-no-flights')
   await press(t('flights:log'))
   await press(t('flights:form.save'))
   await capture('flight-form-error')
 }
 
-export async function captureLog({ t, openApp, press, fill, scrollTo, capture }) {
+export async function captureLog({ t, locate, openApp, press, fill, scrollTo, capture }) {
   await openApp('sample=demo')
   await press('4S #3')
   await capture('log')
@@ -34,13 +35,15 @@ export async function captureLog({ t, openApp, press, fill, scrollTo, capture })
   await capture('flight-form-discard')
   await press(t('discard'))
   await press(new RegExp(`^${t('log:repeat.label')}`))
+  await locate('button', t('undo')).waitFor()
   await capture('log-repeat')
 }
 
-export async function captureTimer({ t, openApp, press, advanceClock, capture }) {
+export async function captureTimer({ t, locate, openApp, press, advanceClock, capture }) {
   await openApp('sample=demo')
   await press('4S #3')
   await press(t('timer:start'))
+  await locate('button', t('timer:stop')).waitFor()
   await capture('timer-start')
   await advanceClock(257_000)
   await capture('timer')
@@ -54,9 +57,26 @@ export async function captureTimer({ t, openApp, press, advanceClock, capture })
   await capture('timer-target-dialog')
   await press(t('ui:cancel'))
   await press(t('timer:stop'))
+  await locate('button', t('flights:form.save')).waitFor()
   await capture('flight-form-timed')
   await openApp('sample=demo')
+  await locate('button', t('timer:open')).waitFor()
   await capture('log-timer-stopped')
+}
+
+export async function captureForgottenTimer(driver) {
+  const { t, locate, openApp, press, fill, advanceClock, capture } = driver
+  await openApp()
+  await press(t('log:firstLaunch.addAircraft'))
+  await fill(t('aircraft:form.name'), 'ASW 28')
+  await press(t('aircraft:form.save'))
+  await press(t('timer:start'))
+  await locate('button', t('timer:stop')).waitFor()
+  await capture('timer-no-target')
+  await advanceClock(25 * 3_600_000)
+  await press(t('timer:stop'))
+  await locate('button', t('flights:form.save')).waitFor()
+  await capture('flight-form-timer-too-long')
 }
 
 export async function captureFlightDetail({ t, openApp, press, capture }) {

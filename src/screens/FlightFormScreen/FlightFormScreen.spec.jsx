@@ -138,10 +138,7 @@ describe('saving', () => {
     const { onClick } = getButton('Save flight').props
 
     // One act scope, so that no render disables the button between the presses.
-    await act(async () => {
-      onClick({})
-      onClick({})
-    })
+    await act(async () => [onClick({}), onClick({})])
     await advanceTime()
 
     expect(await listSavedFlights(repository)).toHaveLength(1)

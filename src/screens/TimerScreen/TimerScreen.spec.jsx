@@ -42,6 +42,7 @@ describe('the timer', () => {
     await user.press(getButton('Resume'))
     await suspendApp(30_000)
 
+    // The presses advance the clock by up to a second in total.
     expect(getReadout()).toHaveTextContent(/^0:01:3[01]$/)
   })
 

@@ -31,8 +31,9 @@ export function defineFlightPages(build) {
 }
 
 /**
- * Makes room in a full cache, before a page is fetched at the opposite edge. RTK Query's `maxPages`
- * would do both in one update, and FlashList keeps its position only if the item count changes.
+ * Evicts a page from a full cache, before one is fetched at the opposite edge. RTK Query's
+ * `maxPages` does both in one update, and FlashList keeps its position only if the item count
+ * changes.
  *
  * @param {'first' | 'last'} edge
  */

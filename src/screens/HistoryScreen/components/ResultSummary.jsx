@@ -12,7 +12,12 @@ export default function ResultSummary({ totals }) {
   const { t } = useTranslation('flights')
   const { formatSpokenDuration } = useFormatters()
 
-  if (!totals) return <Text variant="bodySmall"> </Text>
+  if (!totals)
+    return (
+      <Text variant="bodySmall" style={styles.summary}>
+        {' '}
+      </Text>
+    )
 
   const count = t('count', { count: totals.flightCount })
   return (
@@ -32,5 +37,5 @@ export default function ResultSummary({ totals }) {
 }
 
 function createStyles() {
-  return { summary: { paddingHorizontal: SPACING.lg } }
+  return { summary: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs } }
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { joinBatteryLabels } from '../../../domain/flights'
 import { getTimerStatus } from '../../../domain/timer'
-import { RADIUS, SIZES, SPACING, useStyles } from '../../../styles'
+import { RADIUS, SIZES, SPACING, useSizeClass, useStyles } from '../../../styles'
 import { Button, Icon, IconButton, Text, Touchable } from '../../../ui'
 import { joinDetails } from '../../../utils/text'
 import ElapsedTime from '../../components/timer/ElapsedTime'
@@ -21,12 +21,17 @@ export default function TimerCard({ timer }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation('timer')
   const navigation = useNavigation()
+  const { isNarrow } = useSizeClass()
   const buttons = useTimerButtons(timer, (params) => navigation.navigate('FlightForm', params))
   const summary = joinDetails(
     t(`status.${getTimerStatus(timer)}`),
     timer.aircraftName,
     joinBatteryLabels(timer),
   )
+  const hasIconButtons = !timer.stopped && !isNarrow
+  const secondaryButton = timer.stopped
+    ? { ...buttons.discard, variant: 'dangerText', label: t('common:discard') }
+    : { ...buttons.pauseOrResume, variant: 'tonal' }
 
   return (
     <LogCard isAccented>
@@ -44,17 +49,17 @@ export default function TimerCard({ timer }) {
       </Touchable>
       <View style={styles.row}>
         <CardReadout timer={timer} />
-        {!timer.stopped && (
+        {hasIconButtons && (
           <View style={styles.row}>
             <IconButton variant="tonal" size="large" {...buttons.pauseOrResume} />
             <IconButton variant="accent" size="large" {...buttons.stopOrSave} />
           </View>
         )}
       </View>
-      {timer.stopped && (
+      {!hasIconButtons && (
         <View style={styles.row}>
-          <Button variant="dangerText" {...buttons.discard} label={t('common:discard')} />
-          <Button style={styles.saveButton} {...buttons.stopOrSave} />
+          <Button style={styles.button} {...secondaryButton} />
+          <Button style={styles.button} {...buttons.stopOrSave} />
         </View>
       )}
     </LogCard>
@@ -86,6 +91,6 @@ function createStyles({ colors }) {
       justifyContent: 'space-between',
       gap: SPACING.sm,
     },
-    saveButton: { flexGrow: 1 },
+    button: { flexGrow: 1 },
   }
 }

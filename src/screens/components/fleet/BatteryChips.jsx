@@ -90,6 +90,6 @@ export default function BatteryChips({
 function createStyles() {
   return {
     row: { flexDirection: 'row' },
-    chips: { flexGrow: 1, flexShrink: 1, flexBasis: 0, marginRight: SPACING.sm },
+    chips: { flexShrink: 1, marginRight: SPACING.sm },
   }
 }
