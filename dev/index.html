@@ -28,6 +28,12 @@
       #root textarea {
         outline: none;
       }
+
+      /* As on a phone, a covered screen keeps its layout, and so its list keeps its scroll offset. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

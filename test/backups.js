@@ -12,9 +12,7 @@ import {
   buildRepair,
   buildTask,
 } from './builders'
-import { createDevice } from './createDevice'
 import { toBytes } from './fakes/files'
-import { startStore } from './startStore'
 
 /** A logbook with every record type and every kind of reference. */
 export function buildLinkedLogbook() {
@@ -76,12 +74,6 @@ export async function readContents({ database, files }) {
 export function toContents(logbook) {
   const photos = logbook.photos.map(({ id, width, height }) => ({ id, width, height, content: id }))
   return { ...logbook, photos }
-}
-
-/** `createDevice` with a started store. */
-export async function startDevice(options) {
-  const device = await createDevice(options)
-  return { ...device, ...(await startStore(device.services)) }
 }
 
 /** Picks, verifies and restores a document, as the Restore screen does. */

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native'
+import { AppState, Dimensions } from 'react-native'
 import { act, render, screen, userEvent } from '@testing-library/react-native'
 
 import App from '../src/App'
@@ -8,6 +8,7 @@ import { createDevice } from './createDevice'
 
 // Covers the search debounce and the closing of a sheet.
 const SETTLE_DURATION_MS = 250
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 }
 const USER_ACTIONS = ['press', 'longPress', 'type', 'paste', 'clear']
 
 const appStateListeners = new Set()
@@ -46,6 +47,7 @@ async function mountApp(services) {
  */
 export async function renderApp({ now, ...deviceOptions } = {}) {
   installFakeClock(now)
+  Dimensions.set({ window: PHONE_WINDOW })
   const device = await createDevice(deviceOptions)
   await mountApp(device.services)
   return { ...device, user: createUser() }

@@ -1,16 +1,15 @@
 import { DEFAULT_IMPORT_CHOICES, planImport } from '../src/domain/importPlan'
 import { createImportReview, importFlights } from '../src/store/import'
 
-import { createDevice } from './createDevice'
-import { startStore } from './startStore'
+import { startDevice } from './startDevice'
 
 /**
  * Starts the store with the options of `createDevice`. `texts` holds the text of each file, and
  * `choices` the entries of the maps in DEFAULT_IMPORT_CHOICES, as plain objects.
  */
 export async function startImport(deviceOptions) {
-  const device = await createDevice(deviceOptions)
-  const { store, runUseCase } = await startStore(device.services)
+  const device = await startDevice(deviceOptions)
+  const { runUseCase } = device
 
   async function planTexts(texts, choices = {}) {
     const files = texts.map((text) => ({
@@ -24,8 +23,6 @@ export async function startImport(deviceOptions) {
 
   return {
     ...device,
-    store,
-    runUseCase,
     planTexts,
     importTexts: async (...args) => runUseCase(importFlights, { plan: await planTexts(...args) }),
     listFlights: () => device.repository.flights.listPage({ sortOrder: 'oldest', limit: 10_000 }),

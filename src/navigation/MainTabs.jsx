@@ -3,6 +3,7 @@ import { createMaterialTopTabNavigator } from '@react-navigation/material-top-ta
 
 import AircraftListScreen from '../screens/AircraftListScreen'
 import BatteryListScreen from '../screens/BatteryListScreen'
+import { useDraftRecovery } from '../screens/components/forms/formDraft'
 import HistoryScreen from '../screens/HistoryScreen'
 import LogScreen from '../screens/LogScreen'
 import MaintenanceScreen from '../screens/MaintenanceScreen'
@@ -28,6 +29,7 @@ const renderNoTabBar = () => null
 
 export default function MainTabs({ navigation }) {
   const { reminders } = useServices()
+  useDraftRecovery()
 
   useEffect(
     () => reminders.subscribeToPress(() => navigation.popTo('Main', { screen: 'Maintenance' })),

@@ -16,7 +16,16 @@ export default function DetailHeader({ avatar, title, subtitle, stats, ...header
 
   return (
     <Header leading={backAction} title={isCompact ? title : undefined} {...headerProps}>
-      {!isCompact && (
+      {isCompact ? (
+        <Text
+          variant="bodySmall"
+          color="onHeaderVariant"
+          maxFontSizeMultiplier={1.4}
+          style={styles.compactSubtitle}
+        >
+          {subtitle}
+        </Text>
+      ) : (
         <View style={styles.identity}>
           {avatar}
           <View style={styles.names}>
@@ -43,6 +52,7 @@ function createStyles() {
       paddingHorizontal: SPACING.lg,
       paddingBottom: SPACING.lg,
     },
+    compactSubtitle: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
     names: { flex: 1 },
   }
 }

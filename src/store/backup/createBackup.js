@@ -12,6 +12,7 @@ import {
   PHOTO_DIRECTORY_NAME,
   serializeData,
 } from '../../formats/backup'
+import { scaleProgress } from '../../utils/progress'
 import { createOutputFile } from '../export'
 import { resolvePhotoPath } from '../photos'
 import { assertPremium } from '../premium'
@@ -19,7 +20,6 @@ import { selectCurrencyCode } from '../settings'
 import { runInTemporaryDirectory } from '../temporaryFiles'
 
 import { assertFreeSpace, hashFiles, listBackupEntries, listPhotoEntries } from './backupFiles'
-import { scaleProgress } from './scaleProgress'
 
 function restrictPhotos(logbook, photos) {
   const ids = new Set(photos.map((photo) => photo.id))

@@ -1,14 +1,10 @@
 import { createHash } from 'node:crypto'
 import { unzipSync } from 'fflate'
 
-import {
-  buildLinkedLogbook,
-  readContents,
-  restoreDocument,
-  startDevice,
-} from '../../../test/backups'
+import { buildLinkedLogbook, readContents, restoreDocument } from '../../../test/backups'
 import { buildFlight, buildFlights, buildPhoto } from '../../../test/builders'
 import { toText } from '../../../test/fakes/files'
+import { startDevice } from '../../../test/startDevice'
 import { BACKUP_LIMITS } from '../../formats/backup'
 
 import { createBackup } from './createBackup'

@@ -15,10 +15,10 @@ import {
   parseManifest,
 } from '../../formats/backup'
 import { ignoreError } from '../../utils/async'
+import { scaleProgress } from '../../utils/progress'
 import { createTemporaryDirectory } from '../temporaryFiles'
 
 import { assertFreeSpace, hashFiles, listBackupEntries } from './backupFiles'
-import { scaleProgress } from './scaleProgress'
 
 /**
  * An extracted backup that has passed every check.

@@ -9,11 +9,11 @@ import {
   buildLinkedLogbook,
   readContents,
   restoreDocument,
-  startDevice,
   toContents,
   toZipDocument,
 } from '../../../test/backups'
 import { toBytes } from '../../../test/fakes/files'
+import { startDevice } from '../../../test/startDevice'
 import { BACKUP_LIMITS } from '../../formats/backup'
 import { createId } from '../../utils/createId'
 

@@ -1,10 +1,9 @@
 import noop from 'lodash/noop'
 
+import { scaleProgress } from '../../utils/progress'
 import { invalidateRecords } from '../api'
 import { copyPhotoFile, createPhotoPath, runWithPhotoCleanup } from '../photos'
 import { settingsChanged } from '../settings'
-
-import { scaleProgress } from './scaleProgress'
 
 /**
  * Replaces all records in one transaction. Free limits do not apply.

@@ -5,11 +5,11 @@ import {
   buildLinkedLogbook,
   readContents,
   restoreDocument,
-  startDevice,
   toContents,
   toZipDocument,
 } from '../../../test/backups'
 import { NOW } from '../../../test/builders'
+import { startDevice } from '../../../test/startDevice'
 import { IDLE_TIMER } from '../../domain/timer'
 import { yieldToEventLoop } from '../../utils/async'
 import { selectCurrencyCode } from '../settings'

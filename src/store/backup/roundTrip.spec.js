@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { readContents, restoreDocument, startDevice, toContents } from '../../../test/backups'
+import { readContents, restoreDocument, toContents } from '../../../test/backups'
 import {
   buildAircraft,
   buildBattery,
@@ -9,6 +9,7 @@ import {
   buildRepair,
   buildTask,
 } from '../../../test/builders'
+import { startDevice } from '../../../test/startDevice'
 import { AIRCRAFT_TYPES, BATTERY_CHEMISTRIES, TASK_TRIGGERS } from '../../domain/schemas'
 import { getLocalDate, toTimestamp } from '../../domain/time'
 

@@ -1,7 +1,7 @@
 import Papa from 'papaparse'
 
-import { startDevice } from '../../../test/backups'
 import { buildFlights, NOW } from '../../../test/builders'
+import { startDevice } from '../../../test/startDevice'
 import { FLIGHT_SORT_ORDERS } from '../../domain/flights'
 
 import { exportCsv } from './exportCsv'

@@ -1,9 +1,9 @@
 import { collectAircraftNames, collectBatteryLabels } from '../../domain/importNames'
 import { parseFlightFilesInSteps } from '../../formats/import'
+import { createProgressReporter, scaleProgress } from '../../utils/progress'
 import { getAvailableSlotCount } from '../fleet'
 
 import { matchFlights } from './matchFlights'
-import { createProgressReporter, scaleProgress } from './progress'
 
 const PARSING_FRACTION = 0.6
 

@@ -5,10 +5,9 @@ import { archiveBeyondLimit, getEntryRecords } from '../../domain/importPlan'
 import { aircraftSchema, batterySchema, flightSchema } from '../../domain/schemas'
 import { getCurrentTimestamp } from '../../domain/time'
 import { createId } from '../../utils/createId'
+import { createProgressReporter, processInChunks } from '../../utils/progress'
 import { invalidateRecords } from '../api'
 import { getAvailableSlotCount } from '../fleet'
-
-import { createProgressReporter, processInChunks } from './progress'
 
 const SCHEMA_BY_KIND = { aircraft: aircraftSchema, batteries: batterySchema }
 

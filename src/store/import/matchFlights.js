@@ -5,8 +5,7 @@ import {
   hasSameContent,
   serializeSourceRow,
 } from '../../domain/importIdentity'
-
-import { processInChunks, scaleProgress } from './progress'
+import { processInChunks, scaleProgress } from '../../utils/progress'
 
 /**
  * Gives each flight its id, and finds the flights that the logbook or another file also has. It

@@ -23,7 +23,11 @@ export async function copyPhotoFile(files, sourcePath, photoPath) {
 
 async function removeUnreferencedFiles({ repository, services: { files } }, photoPaths) {
   if (photoPaths.length === 0) return
-  for (const photoPath of await repository.photos.listUnreferencedPaths(photoPaths)) {
+  // BEGIN fails if a failed ROLLBACK has left uncommitted rows on the connection.
+  const unreferencedPaths = await repository.transaction((transaction) =>
+    transaction.photos.listUnreferencedPaths(photoPaths),
+  )
+  for (const photoPath of unreferencedPaths) {
     await files.remove(resolvePhotoPath(files, photoPath))
   }
 }

@@ -5,18 +5,23 @@ import { Portal } from 'react-native-paper'
 
 import { useStyles } from '../../styles'
 
+import { useHideToast } from './ToastProvider'
+
 const OverlayStackContext = createContext(null)
 
 /** Keeps an overlay on the stack while `isOpen`. Returns true if another overlay covers it. */
 export function useOverlayStack(isOpen) {
   const id = useId()
   const { overlayIds, setOverlayIds } = useContext(OverlayStackContext)
+  const hideToast = useHideToast()
 
   useLayoutEffect(() => {
     if (!isOpen) return undefined
+    // An earlier toast would cover the overlay's controls.
+    hideToast()
     setOverlayIds((ids) => [...ids, id])
     return () => setOverlayIds((ids) => ids.filter((otherId) => otherId !== id))
-  }, [id, isOpen, setOverlayIds])
+  }, [id, isOpen, setOverlayIds, hideToast])
 
   return overlayIds.slice(0, -1).includes(id)
 }

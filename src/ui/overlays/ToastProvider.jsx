@@ -17,10 +17,15 @@ const MAX_SHORT_MESSAGE_LENGTH = 50
  */
 
 const ToastContext = createContext(null)
+const HideToastContext = createContext(null)
 
 /** @returns {(options: ToastOptions) => void} Replaces the visible toast. Its identity is stable. */
 export function useToast() {
   return useContext(ToastContext)
+}
+
+export function useHideToast() {
+  return useContext(HideToastContext)
 }
 
 function getTimeoutMs({ message, tone, action }) {
@@ -31,18 +36,19 @@ function getTimeoutMs({ message, tone, action }) {
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null)
   const showToast = useCallback((options) => setToast({ ...options, id: uniqueId() }), [])
+  const hideToast = useCallback(() => setToast(null), [])
 
   useEffect(() => {
     if (!toast) return undefined
     AccessibilityInfo.announceForAccessibility(toast.message)
-    const timeoutId = setTimeout(() => setToast(null), getTimeoutMs(toast))
+    const timeoutId = setTimeout(hideToast, getTimeoutMs(toast))
     return () => clearTimeout(timeoutId)
-  }, [toast])
+  }, [toast, hideToast])
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast key={toast.id} {...toast} onDismiss={() => setToast(null)} />}
+      <HideToastContext value={hideToast}>{children}</HideToastContext>
+      {toast && <Toast key={toast.id} {...toast} onDismiss={hideToast} />}
     </ToastContext>
   )
 }

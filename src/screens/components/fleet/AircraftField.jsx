@@ -11,7 +11,7 @@ const MAX_CHIP_COUNT = 5
 
 /**
  * Chips for the most recently flown active aircraft, and a picker for the others. `retainedId`
- * stays available even if it is archived.
+ * is the form's initial value: it comes first, and stays available even if it is archived.
  */
 export default function AircraftField({ value, onChange, error, retainedId }) {
   const { t } = useTranslation('aircraft')
@@ -19,7 +19,9 @@ export default function AircraftField({ value, onChange, error, retainedId }) {
   const addAircraft = useAddFleetRecord('aircraft')
   const [isPickerOpen, setIsPickerOpen] = useState(false)
 
-  const recent = allAircraft.filter((aircraft) => !aircraft.archived).slice(0, MAX_CHIP_COUNT)
+  const recent = allAircraft
+    .filter((aircraft) => !aircraft.archived && aircraft.id !== retainedId)
+    .slice(0, MAX_CHIP_COUNT)
   const others = allAircraft.filter(
     (aircraft) => [value, retainedId].includes(aircraft.id) && !recent.includes(aircraft),
   )

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
-import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native'
 import { FormProvider, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -32,6 +32,12 @@ export default function FormScreen({
   const [isSaved, setIsSaved] = useState(false)
   // A ref, because the second press of a double tap can precede the next render.
   const isSubmitLockedRef = useRef(false)
+
+  const draftValues = useRoute().params?.draftValues
+  const { reset } = form
+  useEffect(() => {
+    if (draftValues) reset(draftValues, { keepDefaultValues: true })
+  }, [draftValues, reset])
 
   usePreventRemove((isDirty || hasUnsavedValues) && !isSaved, async ({ data }) => {
     const isConfirmed = await confirm({

@@ -3,7 +3,7 @@ import times from 'lodash/times'
 
 import { buildFlight, buildPhoto, DEFAULT_AIRCRAFT } from '../../../../test/builders'
 import { getButton, getTab, getToast, queryButton } from '../../../../test/queries'
-import { advanceTime, renderApp } from '../../../../test/renderApp'
+import { advanceTime, renderApp, restartApp } from '../../../../test/renderApp'
 
 const RESIZE_DURATION_MS = 5000
 
@@ -110,6 +110,28 @@ describe('photos in a form', () => {
     await addPhotos(user)
 
     expect(getToast()).toHaveTextContent(expectedText)
+  })
+
+  it('reopens the form with its text if the app is killed while the camera is open', async () => {
+    const { user, services } = await renderApp({ aircraft: [DEFAULT_AIRCRAFT], isPremium: true })
+    await user.press(getButton('Log flight'))
+    await user.type(screen.getByLabelText('Notes'), 'Maiden')
+    services.photoPicker.pickPhotos = () => new Promise(() => {})
+    await addPhotos(user, 'Take a photo')
+
+    await restartApp(services)
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Maiden')
+  })
+
+  it('does not reopen the form once the camera has returned', async () => {
+    const { user, services } = await renderApp({ aircraft: [DEFAULT_AIRCRAFT], isPremium: true })
+    await user.press(getButton('Log flight'))
+    await addPhotos(user, 'Take a photo')
+
+    await restartApp(services)
+
+    expect(queryButton('Save flight')).toBeNull()
   })
 
   it('allows another pick after the picker rejects', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useServices } from '../../../ServicesContext'
 import { useToast } from '../../../ui'
 import { createId } from '../../../utils/createId'
+import { useFormDraft } from '../forms/formDraft'
 
 const FAILED_PICK = { status: 'failed', photos: [] }
 
@@ -21,6 +22,7 @@ export function usePhotoPicker() {
   const { t } = useTranslation('photos')
   const { files, photoPicker } = useServices()
   const showToast = useToast()
+  const runWithDraft = useFormDraft()
   const [isPicking, setIsPicking] = useState(false)
   const pickPromisesRef = useRef([])
 
@@ -30,7 +32,7 @@ export function usePhotoPicker() {
   }, [files])
 
   async function pickPhotos(request) {
-    const pickPromise = photoPicker.pickPhotos(request).catch(() => FAILED_PICK)
+    const pickPromise = runWithDraft(() => photoPicker.pickPhotos(request)).catch(() => FAILED_PICK)
     pickPromisesRef.current.push(pickPromise)
     setIsPicking(true)
     const { status, photos } = await pickPromise

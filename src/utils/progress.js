@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../../utils/async'
+import { yieldToEventLoop } from './async'
 
 const CHUNK_SIZE = 400
 const MAX_BLOCKING_MS = 24
@@ -19,7 +19,7 @@ export function createProgressReporter(onProgress) {
 
 /** A reporter for the phase that covers `startFraction` to `endFraction` of an operation. */
 export function scaleProgress(reportProgress, startFraction, endFraction) {
-  return (fraction) => reportProgress(startFraction + fraction * (endFraction - startFraction))
+  return (fraction) => reportProgress(startFraction * (1 - fraction) + endFraction * fraction)
 }
 
 export async function processInChunks(items, reportProgress, processChunk) {
