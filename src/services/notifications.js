@@ -62,9 +62,10 @@ export function createTimerNotification() {
   return {
     show: (text, chronometerStartMs) => enqueue(() => displayTimer(text, chronometerStartMs)),
     hide: () => enqueue(() => notifee.cancelDisplayedNotification(TIMER_NOTIFICATION_ID)),
-    async requestPermission() {
-      await notifee.requestPermission()
-    },
+    // Android shows the prompt again after a first denial, which would interrupt the same flight.
+    requestPermission: once(async () => {
+      await notifee.requestPermission().catch(ignoreError)
+    }),
   }
 }
 

@@ -193,4 +193,14 @@ describe('timerNotification', () => {
 
     expect(notifee.requestPermission).toHaveBeenCalledTimes(ANDROID_ONLY_CALL_COUNT)
   })
+
+  it('does not request permission again after a denial', async () => {
+    mockPermission(AuthorizationStatus.DENIED)
+    const { requestPermission } = createTimerNotification()
+
+    await requestPermission()
+    await requestPermission()
+
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(ANDROID_ONLY_CALL_COUNT)
+  })
 })
