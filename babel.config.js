@@ -1,4 +1,9 @@
-module.exports = {
+module.exports = (api) => ({
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
-}
+  plugins: [
+    // Metro does not remove unused exports. This plugin imports only the components in use.
+    ...(api.env('production') ? ['react-native-paper/babel'] : []),
+    // Must be the last plugin.
+    'react-native-worklets/plugin',
+  ],
+})

@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues'
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper'
+import { DefaultTheme } from 'react-native-paper'
 
 import { DISABLED_OPACITY } from './metrics'
 import { applyOpacity } from './palettes'
@@ -10,11 +10,12 @@ function getFontStyle(fontFamily) {
 }
 
 export function getPaperTheme({ colors, isDark, isReducedMotion }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme
   return {
-    ...baseTheme,
+    // Paper's Babel plugin has no mapping for MD3DarkTheme, and would bundle the whole library.
+    ...DefaultTheme,
+    dark: isDark,
     animation: { scale: isReducedMotion ? 0 : 1 },
-    fonts: mapValues(baseTheme.fonts, (font) => ({
+    fonts: mapValues(DefaultTheme.fonts, (font) => ({
       ...font,
       ...getFontStyle(font.fontWeight === '500' ? FONTS.medium : FONTS.regular),
     })),
@@ -34,7 +35,7 @@ export function getPaperTheme({ colors, isDark, isReducedMotion }) {
       onSurfaceDisabled: applyOpacity(colors.onSurface, DISABLED_OPACITY),
       shadow: colors.scrim,
       backdrop: applyOpacity(colors.scrim, 0.5),
-      elevation: mapValues(baseTheme.colors.elevation, () => colors.surface),
+      elevation: mapValues(DefaultTheme.colors.elevation, () => colors.surface),
     },
   }
 }

@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native'
+import { useTranslation } from 'react-i18next'
 
 import { applyOpacity, SIZES, TEXT_VARIANTS, useStyles, useTheme } from '../../styles'
 
@@ -6,9 +7,12 @@ import { applyOpacity, SIZES, TEXT_VARIANTS, useStyles, useTheme } from '../../s
 export default function BareInput({ style, ...inputProps }) {
   const styles = useStyles(createStyles)
   const { colors, isDark } = useTheme()
+  const { t } = useTranslation('ui')
   return (
     <TextInput
       maxFontSizeMultiplier={2}
+      // The default label of the button above an iOS number pad is always English.
+      inputAccessoryViewButtonLabel={t('ok')}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={applyOpacity(colors.onSurfaceVariant, 0.9)}
       selectionColor={applyOpacity(colors.primary, 0.5)}

@@ -2,15 +2,7 @@ import { Pressable, View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import {
-  applyOpacity,
-  DISABLED_OPACITY,
-  PRESSED_OPACITY,
-  RADIUS,
-  SIZES,
-  SPACING,
-  useStyles,
-} from '../../styles'
+import { applyOpacity, PRESSED_OPACITY, RADIUS, SIZES, SPACING, useStyles } from '../../styles'
 import Icon from '../display/Icon'
 import Text from '../display/Text'
 
@@ -44,7 +36,6 @@ export default function Chip({
   isSelected = false,
   isMarked = false,
   isDropdown = false,
-  disabled = false,
   onPress,
   onRemove,
   style,
@@ -57,7 +48,7 @@ export default function Chip({
   const stateProps = { [role === 'radio' ? 'aria-checked' : 'aria-selected']: isSelected }
 
   return (
-    <View style={[styles.chip, disabled && styles.disabled, style]}>
+    <View style={[styles.chip, onRemove && styles.removableChip, style]}>
       <View
         style={[
           styles.layer,
@@ -69,7 +60,6 @@ export default function Chip({
       <ChipTarget
         role={role}
         aria-label={spokenLabel ?? (isMarked ? t('flownToday', { label }) : label)}
-        disabled={disabled}
         onPress={onPress ?? onRemove}
         style={[styles.target, styles.content, onRemove && styles.removableContent]}
         {...stateProps}
@@ -85,7 +75,6 @@ export default function Chip({
         <ChipTarget
           role="button"
           aria-label={t('remove', { label })}
-          disabled={disabled}
           onPress={onRemove}
           style={[styles.target, styles.remove]}
         >
@@ -98,8 +87,9 @@ export default function Chip({
 
 function createStyles({ colors }) {
   return {
-    chip: { flexDirection: 'row', maxWidth: 288 },
-    disabled: { opacity: DISABLED_OPACITY },
+    // A column that stretches its target: Yoga gives a row with a growing child its maximum width.
+    chip: { maxWidth: 288 },
+    removableChip: { flexDirection: 'row' },
     layer: {
       position: 'absolute',
       top: SPACING.xs,
@@ -124,7 +114,6 @@ function createStyles({ colors }) {
       minHeight: SIZES.touchTarget,
     },
     content: {
-      flexGrow: 1,
       flexShrink: 1,
       gap: 6,
       paddingLeft: SPACING.md,

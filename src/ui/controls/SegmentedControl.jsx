@@ -4,21 +4,20 @@ import { SPACING, useStyles } from '../../styles'
 
 import Chip from './Chip'
 
-/** `options` is `[{ value, label, icon, leading }]`. Segments wrap instead of truncating. */
-export default function SegmentedControl({ label, options, value, onChange, style }) {
+/** `options` is `[{ value, label }]`. Segments fill the width unless `isCompact`, and can wrap. */
+export default function SegmentedControl({ label, options, value, onChange, isCompact = false }) {
   const styles = useStyles(createStyles)
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
           key={option.value}
           role="radio"
           label={option.label}
-          icon={option.icon ?? null}
-          leading={option.leading}
+          icon={null}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.segment}
+          style={!isCompact && styles.segment}
         />
       ))}
     </View>

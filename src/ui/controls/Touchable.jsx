@@ -1,3 +1,4 @@
+import { Platform } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
 import { applyOpacity, DISABLED_OPACITY, PRESSED_OPACITY, useStyles, useTheme } from '../../styles'
@@ -18,7 +19,8 @@ export default function Touchable({
   return (
     <TouchableRipple
       borderless
-      role={role}
+      // iOS has no trait for `tab`, and its own tab bars consist of buttons.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
       rippleColor={feedbackColor}

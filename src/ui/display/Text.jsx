@@ -20,6 +20,8 @@ export default function Text({ variant = 'body', color = 'onSurface', style, ...
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
+      // Unlike View, Text does not map `aria-live` to the native prop.
+      accessibilityLiveRegion={textProps['aria-live']}
       style={[variantStyles[variant], colorStyles[color], style]}
       {...textProps}
     />

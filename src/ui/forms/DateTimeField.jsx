@@ -51,7 +51,8 @@ export default function DateTimeField({ label, value, onChange, error, hint }) {
 function createStyles() {
   return {
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-    date: { flexGrow: 8, flexShrink: 1 },
-    time: { flexGrow: 1 },
+    // Columns, because Yoga gives a row with a growing child the whole line.
+    date: { flexDirection: 'column', flexGrow: 8, flexShrink: 1 },
+    time: { flexDirection: 'column', flexGrow: 1 },
   }
 }

@@ -46,7 +46,8 @@ function createStyles() {
       flexWrap: 'wrap-reverse',
       gap: SPACING.sm,
       paddingHorizontal: SPACING.lg,
-      paddingBottom: SPACING.lg,
+      // Not padding, which Yoga mirrors in a `wrap-reverse` container.
+      marginBottom: SPACING.lg,
     },
     action: { flexGrow: 1, minWidth: '40%' },
   }
