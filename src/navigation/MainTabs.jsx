@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { Dimensions } from 'react-native'
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
 
 import AircraftListScreen from '../screens/AircraftListScreen'
@@ -38,6 +39,7 @@ export default function MainTabs({ navigation }) {
 
   return (
     <Tabs.Navigator
+      initialLayout={{ width: Dimensions.get('window').width }}
       layout={renderLayout}
       screenLayout={renderScreenLayout}
       screenOptions={SCREEN_OPTIONS}

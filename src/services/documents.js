@@ -11,19 +11,16 @@ import {
 
 import { formatFileUrl, parseFileUrl } from './fileUrl'
 
-// Android's document providers label the same file inconsistently. Callers validate the content.
-const DOCUMENT_TYPES = Platform.select({
-  ios: { csv: [types.csv, types.plainText], zip: [types.zip] },
-  android: {
-    csv: [
-      types.csv,
-      types.plainText,
-      'application/vnd.ms-excel',
-      'application/octet-stream',
-    ].flat(),
-    zip: [types.zip, 'application/x-zip-compressed', 'application/octet-stream'],
-  },
-})
+// Callers validate the content.
+const DOCUMENT_TYPES = {
+  // Any file, so that TSV can be picked and a workbook gets the advice to save it as CSV.
+  csv: [types.allFiles],
+  // Android's document providers label the same file inconsistently.
+  zip: Platform.select({
+    ios: [types.zip],
+    android: [types.zip, 'application/x-zip-compressed', 'application/octet-stream'],
+  }),
+}
 
 /** @returns {import('../ServicesContext').DocumentPicker} */
 export function createDocumentPicker(files) {

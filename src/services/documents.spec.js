@@ -1,6 +1,4 @@
-import { Platform } from 'react-native'
-
-import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker'
+import { keepLocalCopy, pick, saveDocuments, types } from '@react-native-documents/picker'
 
 import { createDocumentPicker, saveFile } from './documents'
 
@@ -11,16 +9,8 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   saveDocuments: jest.fn(),
   types: require('react-native').Platform.select({
-    ios: {
-      csv: 'public.comma-separated-values-text',
-      plainText: 'public.plain-text',
-      zip: 'public.zip-archive',
-    },
-    android: {
-      csv: ['text/csv', 'text/comma-separated-values'],
-      plainText: 'text/plain',
-      zip: 'application/zip',
-    },
+    ios: { allFiles: 'public.item', zip: 'public.zip-archive' },
+    android: { allFiles: '*/*', zip: 'application/zip' },
   }),
 }))
 
@@ -33,18 +23,14 @@ const { copyDocument, pickDocuments } = createDocumentPicker(files)
 beforeEach(() => jest.resetAllMocks())
 
 describe('pickDocuments', () => {
-  it('accepts several CSV files, under each type that providers give them', async () => {
+  it('accepts several files of any type for an import', async () => {
     pick.mockResolvedValue([{ uri: 'content://docs/1', name: 'log.csv', size: 12 }])
-    const expectedTypes = Platform.select({
-      ios: ['public.comma-separated-values-text'],
-      android: ['text/csv', 'application/octet-stream'],
-    })
 
     expect(await pickDocuments('csv')).toEqual([
       { uri: 'content://docs/1', name: 'log.csv', byteCount: 12 },
     ])
     expect(pick).toHaveBeenCalledWith({
-      type: expect.arrayContaining(expectedTypes),
+      type: [types.allFiles],
       allowMultiSelection: true,
     })
   })

@@ -21,7 +21,11 @@ export function exceedsMaxDuration(stoppedTimer) {
 }
 
 /** Omits a reference that the timer lacks, so that the form keeps its own. */
-export function getTimerReferences({ aircraftId, batteryId, secondBatteryId }) {
+export function getTimerReferences(timer) {
+  const { aircraftId } = timer
+  const [batteryId, secondBatteryId = null] = [timer.batteryId, timer.secondBatteryId].filter(
+    Boolean,
+  )
   return { ...(aircraftId && { aircraftId }), ...(batteryId && { batteryId, secondBatteryId }) }
 }
 

@@ -32,8 +32,9 @@ export default function HistoryScreen() {
 
   const selection = useSelection()
   const clearSelection = selection.clear
-  // A selection belongs to one result, so that no bulk action can reach a hidden flight.
-  useLayoutEffect(() => clearSelection(), [criteria, listProps.resultKey, clearSelection])
+  // A selection belongs to one result, which another screen can change. Otherwise a bulk action
+  // could reach a flight that the count does not include.
+  useLayoutEffect(() => clearSelection(), [criteria, listProps.resultKey, skip, clearSelection])
 
   const hasFlights = listProps.flights.length > 0
   const isLogbookEmpty = query.data !== undefined && !hasFlights && isEmpty(loadedRequest.filter)

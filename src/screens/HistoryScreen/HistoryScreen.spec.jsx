@@ -128,6 +128,20 @@ describe('filters and sort orders', () => {
     expect(getAircraftNames()).toEqual(['ASW 28'])
   })
 
+  it('drops the filter of an aircraft that is deleted', async () => {
+    const { user } = await openHistory({ aircraft: [GLIDER], flights: [buildFlight()] })
+    await user.press(getButton('Aircraft'))
+    await user.press(getOption(/^ASW 28/))
+
+    await user.press(getTab('Aircraft'))
+    await user.longPress(getButton(/^ASW 28, /))
+    await user.press(getButton('Delete'))
+    await user.press(getButton('Delete'))
+    await user.press(getTab('History'))
+
+    expect(getAircraftNames()).toEqual(['Extra 330'])
+  })
+
   it('hides the flights of archived aircraft from the rows and the totals', async () => {
     const { user } = await openHistory()
     expect(screen.getByText('3 flights · 0:27:00')).toBeOnTheScreen()
@@ -176,6 +190,16 @@ describe('loading', () => {
 
     expect(getButton(/^ASW 28, 30 minutes/)).toBeOnTheScreen()
     expect(screen.getByText('3 flights · 0:37:00')).toBeOnTheScreen()
+  })
+
+  it('ends a selection when another tab could have changed its flights', async () => {
+    const { user } = await openHistory()
+    await user.longPress(getButton(/^ASW 28, /))
+
+    await user.press(getTab('Log'))
+    await user.press(getTab('History'))
+
+    expect(screen.getByRole('heading', { name: 'History' })).toBeOnTheScreen()
   })
 
   it('runs no queries for hidden tabs after a save', async () => {

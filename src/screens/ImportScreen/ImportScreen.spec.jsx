@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { buildAircraft } from '../../../test/builders'
-import { getButton, getOption, getToast, queryButton } from '../../../test/queries'
+import { getButton, getOption, getTab, getToast, queryButton } from '../../../test/queries'
 import { renderApp } from '../../../test/renderApp'
 import { buildSheet } from '../../../test/startImport'
 
@@ -11,7 +11,7 @@ const SHORT_LOG = 'Date,Time,RSSI(dB)\n2027-05-01,10:00:00.000,80\n2027-05-01,10
 async function pickFile(content, { name = 'flights.csv', ...appOptions } = {}) {
   const app = await renderApp(appOptions)
   app.services.documentPicker.queuePick([{ name, content }])
-  await app.user.press(screen.getByRole('tab', { name: 'History' }))
+  await app.user.press(getTab('History'))
   await app.user.press(getButton('Import flights'))
   await app.user.press(getButton('Choose files'))
   const listFlights = () => app.repository.flights.listPage({ sortOrder: 'oldest', limit: 10 })

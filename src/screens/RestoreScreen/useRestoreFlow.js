@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { usePreventRemove } from '@react-navigation/native'
 import noop from 'lodash/noop'
 
 import { useServices } from '../../ServicesContext'
 import { serializeError, useBoundUseCase } from '../../store'
 import { closeBackup, openBackup, restoreBackup } from '../../store/backup'
+import { useExclusiveRunner } from '../hooks/useExclusiveRunner'
 import { useProgress } from '../hooks/useProgress'
 
 /**
@@ -19,7 +20,7 @@ export function useRestoreFlow() {
   const { isRunning, fraction, runWithProgress } = useProgress()
   const [state, setState] = useState({ status: 'idle' })
   // The picker rejects the second call of a double tap.
-  const isPickingRef = useRef(false)
+  const runExclusively = useExclusiveRunner()
   const { backup } = state
 
   usePreventRemove(isRunning, noop)
@@ -44,11 +45,8 @@ export function useRestoreFlow() {
     })
   }
 
-  async function chooseFile() {
-    if (isPickingRef.current) return
-    isPickingRef.current = true
-    await pickAndVerify().catch(showError)
-    isPickingRef.current = false
+  function chooseFile() {
+    runExclusively(pickAndVerify).catch(showError)
   }
 
   function confirmRestore() {

@@ -7,6 +7,7 @@ import { useServices } from '../../ServicesContext'
 import { SPACING, useStyles } from '../../styles'
 import { Button, Footer, ProgressDialog, useToast } from '../../ui'
 import { ignoreError } from '../../utils/async'
+import { useExclusiveRunner } from '../hooks/useExclusiveRunner'
 import { useProgress } from '../hooks/useProgress'
 
 /**
@@ -23,12 +24,12 @@ export default function FileExportFooter({ createFile, progressTitle, describeEr
   const { files, sharing } = useServices()
   const showToast = useToast()
   const { isRunning, fraction, runWithProgress } = useProgress()
+  const runExclusively = useExclusiveRunner()
   usePreventRemove(isRunning, noop)
 
   async function exportFile(sendFile) {
     try {
-      const file = await runWithProgress(createFile)
-      if (file) await sendFile(file)
+      await runExclusively(async () => sendFile(await runWithProgress(createFile)))
     } catch (error) {
       showToast({ message: describeError?.(error) ?? t('fileExport.failed'), tone: 'error' })
     }

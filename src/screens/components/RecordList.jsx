@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { FlashList } from '@shopify/flash-list'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -12,13 +13,16 @@ const getItemId = (item) => item.id
  */
 export default function RecordList({ hasFab = false, keepsVisibleRows = false, ...listProps }) {
   const insets = useSafeAreaInsets()
+  // iOS keeps a stale anchor when the option is turned off and on again, so it stays on.
+  const [isAnchored, setIsAnchored] = useState(keepsVisibleRows)
+  if (keepsVisibleRows && !isAnchored) setIsAnchored(true)
 
   return (
     <FlashList
       keyExtractor={getItemId}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: !keepsVisibleRows }}
+      maintainVisibleContentPosition={{ disabled: !isAnchored, autoscrollToTopThreshold: 0 }}
       contentContainerStyle={{
         paddingBottom: insets.bottom + (hasFab ? FAB_CLEARANCE : SPACING.lg),
       }}

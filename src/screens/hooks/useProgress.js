@@ -1,4 +1,6 @@
-import { useRef, useState } from 'react'
+import { useState } from 'react'
+
+import { useExclusiveRunner } from './useExclusiveRunner'
 
 const PROGRESS_STEP_COUNT = 100
 
@@ -9,25 +11,23 @@ const PROGRESS_STEP_COUNT = 100
 export function useProgress() {
   const [isRunning, setIsRunning] = useState(false)
   const [fraction, setFraction] = useState(0)
-  // A ref, because the second press of a double tap can precede the next render.
-  const isRunningRef = useRef(false)
+  const runExclusively = useExclusiveRunner()
 
   // React skips the render while the rounded value is unchanged.
   const onProgress = (value) =>
     setFraction(Math.floor(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT)
 
-  async function runWithProgress(operation) {
-    if (isRunningRef.current) return undefined
-    isRunningRef.current = true
+  async function trackProgress(operation) {
     setFraction(0)
     setIsRunning(true)
     try {
       return await operation(onProgress)
     } finally {
-      isRunningRef.current = false
       setIsRunning(false)
     }
   }
+
+  const runWithProgress = (operation) => runExclusively(() => trackProgress(operation))
 
   return { isRunning, fraction, runWithProgress }
 }

@@ -31,8 +31,8 @@ export default function CopiesDialog({ battery, onClose }) {
   const slotCount = countAvailableSlots({ kind: 'batteries', activeCount, isPremium })
 
   async function addCopies() {
-    onClose()
     if (await runWrite(addBatteryCopies, { id: battery.id, copyIds })) {
+      onClose()
       showToast({ message: t('copies.added', { count }) })
     }
   }

@@ -6,6 +6,7 @@ import { formatDuration } from '../../../domain/duration'
 import { flightFormSchema } from '../../../domain/formSchemas'
 import { MAX_PHOTO_COUNT } from '../../../domain/schemas'
 import { NEW_FLIGHT_MUTATION_OPTIONS, useSaveFlightMutation } from '../../../store/flights'
+import { useGetTimerQuery } from '../../../store/timer'
 import { Button, DateTimeField, DurationField } from '../../../ui'
 import AircraftField from '../../components/fleet/AircraftField'
 import { useFlightSavedToast } from '../../components/flights/useFlightSavedToast'
@@ -37,6 +38,7 @@ export default function FlightForm({ flight, stoppedTimer }) {
   const runWrite = useWrite()
   const showSavedToast = useFlightSavedToast()
   const { startTimer, discardTimer } = useTimerControls()
+  const { data: currentTimer } = useGetTimerQuery()
   const id = useRecordId(flight.id)
   const isNew = !flight.id
   const [saveFlight] = useSaveFlightMutation(isNew ? NEW_FLIGHT_MUTATION_OPTIONS : undefined)
@@ -48,10 +50,11 @@ export default function FlightForm({ flight, stoppedTimer }) {
   const form = useSchemaForm(flightFormSchema, initialValues)
   const { getValues, setValue, clearErrors } = form
   const hasTimerReferencesRef = useRef(isTimed)
+  const initialTimerRef = useRef(stoppedTimer)
 
   // The timer screen returns to this form when "Use timer" opened it.
   useEffect(() => {
-    if (!stoppedTimer) return
+    if (stoppedTimer === initialTimerRef.current) return
     assignValues(setValue, getTimedValues(stoppedTimer))
     clearErrors('durationSec')
   }, [stoppedTimer, setValue, clearErrors])
@@ -68,6 +71,9 @@ export default function FlightForm({ flight, stoppedTimer }) {
   }
 
   async function submitFlight(values) {
+    // The timer was resumed after it filled this form, so saving would lose the added time.
+    if (isTimed && currentTimer?.stopped === false) return openTimer()
+
     const result = await runWrite(saveFlight, { ...values, id, resetsTimer: isTimed })
     if (result) showSavedToast(result.data.dueTasks)
     return result

@@ -23,6 +23,7 @@ export default function TimelineCard({ timeline }) {
       style={styles.card}
       trailing={
         <SegmentedControl
+          isCompact
           label={t('metric')}
           options={METRIC_NAMES.map((value) => ({ value, label: t(`metrics.${value}`) }))}
           value={metric}

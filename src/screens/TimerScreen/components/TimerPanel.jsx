@@ -77,7 +77,7 @@ export default function TimerPanel({ timer, site }) {
       <View style={[styles.body, { marginBottom: insets.bottom }]}>
         {!isShort && identity}
         <TimerDial timer={timer} />
-        <View style={isShort && styles.sideColumn}>
+        <View style={isShort ? styles.sideColumn : READABLE_COLUMN}>
           {isShort && identity}
           {controls}
         </View>
@@ -101,7 +101,7 @@ function createStyles({ sizeClass }) {
     sideColumn: { flex: 1, justifyContent: 'space-between' },
     identity: { alignItems: 'center', gap: SPACING.xs },
     centeredText: { textAlign: 'center' },
-    controls: { ...READABLE_COLUMN, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+    controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
     control: { flexGrow: 1, minWidth: '45%', paddingHorizontal: SPACING.sm },
   }
 }

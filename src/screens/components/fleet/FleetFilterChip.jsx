@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useListFleetQuery } from '../../../store/fleet'
@@ -12,9 +12,14 @@ import FleetPicker from './FleetPicker'
 export default function FleetFilterChip({ kind, value, onChange }) {
   const { t } = useTranslation(kind)
   const { skip } = useSkipWhenUnfocused()
-  const { data: records } = useListFleetQuery(kind, { skip: skip || !value })
+  const { data: records, isSuccess, isFetching } = useListFleetQuery(kind, { skip: skip || !value })
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const selected = records?.find((record) => record.id === value)
+
+  const isDeleted = Boolean(value) && isSuccess && !isFetching && !selected
+  useEffect(() => {
+    if (isDeleted) onChange(null)
+  }, [isDeleted, onChange])
 
   return (
     <>

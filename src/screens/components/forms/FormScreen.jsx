@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next'
 
 import { Button, FormLayout, Header, Screen, useConfirm } from '../../../ui'
 
+import { SubmitBlockContext } from './useBlockSubmit'
+
 /**
  * A full-screen form with a Save button and the unsaved-changes prompt.
  *
@@ -30,6 +32,7 @@ export default function FormScreen({
   const confirm = useConfirm()
   const { isDirty, isSubmitting, submitCount } = useFormState({ control: form.control })
   const [isSaved, setIsSaved] = useState(false)
+  const [isSubmitBlocked, setIsSubmitBlocked] = useState(false)
   // A ref, because the second press of a double tap can precede the next render.
   const isSubmitLockedRef = useRef(false)
 
@@ -40,6 +43,8 @@ export default function FormScreen({
   }, [draftValues, reset])
 
   usePreventRemove((isDirty || hasUnsavedValues) && !isSaved, async ({ data }) => {
+    // The pending save closes the screen.
+    if (isSubmitLockedRef.current) return
     const isConfirmed = await confirm({
       title: t('discardChanges.title'),
       message: discardMessage ?? t('discardChanges.message'),
@@ -80,12 +85,14 @@ export default function FormScreen({
           <Button
             variant="accent"
             label={submitLabel}
-            isLoading={isSubmitting}
+            isLoading={isSubmitting || isSubmitBlocked}
             onPress={() => form.handleSubmit(submitValues)()}
           />
         }
       >
-        <FormProvider {...form}>{children}</FormProvider>
+        <FormProvider {...form}>
+          <SubmitBlockContext value={setIsSubmitBlocked}>{children}</SubmitBlockContext>
+        </FormProvider>
       </FormLayout>
     </Screen>
   )

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux'
 import { selectIsPremium } from '../../../store/premium'
 import { RADIUS, SPACING, useStyles } from '../../../styles'
 import { Field, Icon, OptionSheet, Spinner, Text, Touchable } from '../../../ui'
+import { useBlockSubmit } from '../forms/useBlockSubmit'
 import { useRequirePremium } from '../premium/PremiumGateProvider'
 
 import PhotoGrid from './PhotoGrid'
@@ -18,6 +19,7 @@ export default function PhotosField({ value: photos, onChange, maxCount }) {
   const requirePremium = useRequirePremium()
   const { isPicking, pickPhotos } = usePhotoPicker()
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false)
+  useBlockSubmit(isPicking)
 
   async function openSourceSheet() {
     if (await requirePremium('photos')) setIsSourceSheetOpen(true)

@@ -112,6 +112,15 @@ describe('photos in a form', () => {
     expect(getToast()).toHaveTextContent(expectedText)
   })
 
+  it('cannot be saved while a photo is being resized', async () => {
+    const { user, photoPicker } = await renderFlightForm()
+    photoPicker.pickPhotos = () => new Promise(() => {})
+
+    await addPhotos(user)
+
+    expect(getButton('Save flight')).toBeDisabled()
+  })
+
   it('reopens the form with its text if the app is killed while the camera is open', async () => {
     const { user, services } = await renderApp({ aircraft: [DEFAULT_AIRCRAFT], isPremium: true })
     await user.press(getButton('Log flight'))
