@@ -1,6 +1,6 @@
 import { padTwoDigits } from './time'
 
-const CENTS_PER_UNIT = 100
+export const CENTS_PER_UNIT = 100
 
 // No pattern matches "1.234" or "1,234": the separator could be a decimal or a group separator.
 const COST_PATTERNS = [

@@ -1,6 +1,7 @@
 import { HOUR_MS } from './time'
 
 export const FLIGHT_SORT_ORDERS = ['newest', 'oldest', 'longest', 'shortest']
+export const BATTERY_LABEL_SEPARATOR = ' + '
 
 const RECENT_FLIGHT_WINDOW_MS = 12 * HOUR_MS
 
@@ -13,7 +14,7 @@ export function getRecentDefaults(lastFlight, nowMs) {
 }
 
 export function joinBatteryLabels({ batteryLabel, secondBatteryLabel }) {
-  return [batteryLabel, secondBatteryLabel].filter(Boolean).join(' + ')
+  return [batteryLabel, secondBatteryLabel].filter(Boolean).join(BATTERY_LABEL_SEPARATOR)
 }
 
 export function getAverageDurationSec({ flightCount, totalDurationSec }) {

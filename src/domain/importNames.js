@@ -26,15 +26,20 @@ function listNamedRecords(records, nameField, text) {
 /** Sets `aircraftKey` on each entry. @returns {ImportName[]} */
 export function collectAircraftNames(entries, aircraft) {
   const names = new Map()
-  const getName = memoize((text) => {
-    const key = getNameKey(text)
-    const matchedId = listNamedRecords(aircraft, 'name', text)[0]?.id ?? null
-    if (!names.has(key)) names.set(key, { key, text, matchedId, type: null })
+  function registerName({ aircraftName: text, aircraftType: type }) {
+    // An airplane and a glider with one name are two aircraft.
+    const firstType = names.get(getNameKey(text))?.type
+    const isOtherType = Boolean(type && firstType) && type !== firstType
+    const key = isOtherType ? `${getNameKey(text)}\n${type}` : getNameKey(text)
+    const records = listNamedRecords(aircraft, 'name', text)
+    const match =
+      records.find((record) => record.type === type) ?? (isOtherType ? null : records[0])
+    if (!names.has(key)) names.set(key, { key, text, matchedId: match?.id ?? null, type })
     return names.get(key)
-  })
-
+  }
+  const getName = memoize(registerName, (flight) => `${flight.aircraftType}:${flight.aircraftName}`)
   for (const entry of entries) {
-    const name = getName(entry.flight.aircraftName)
+    const name = getName(entry.flight)
     name.type ??= entry.flight.aircraftType
     name.matchedId ??= entry.storedAircraftId
     entry.aircraftKey = name.key

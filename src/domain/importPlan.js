@@ -29,7 +29,7 @@ export const DEFAULT_IMPORT_CHOICES = {
   // The output of the battery form.
   batteryDrafts: new Map(),
   // Booleans by entry key.
-  ticks: new Map(),
+  checkedByKey: new Map(),
   // Booleans by aircraft id.
   reductions: new Map(),
 }
@@ -39,13 +39,13 @@ export function getDraftId(nameKey) {
   return `draft:${nameKey}`
 }
 
-/** Why the entry is not ticked by default, or null. */
-export function getUntickedReason({ flight, status }) {
-  return status === 'changed' ? 'changedFlight' : flight.untickedReason
+/** Why the entry is not checked by default, or null. */
+export function getUncheckedReason({ flight, status }) {
+  return status === 'changed' ? 'changedFlight' : flight.uncheckedReason
 }
 
-export function isEntryTicked(entry, choices) {
-  return choices.ticks.get(entry.key) ?? getUntickedReason(entry) === null
+export function isEntryChecked(entry, choices) {
+  return choices.checkedByKey.get(entry.key) ?? getUncheckedReason(entry) === null
 }
 
 /** The aircraft and the distinct batteries with which an entry is saved. */
@@ -66,11 +66,11 @@ export function archiveBeyondLimit(drafts, slotCount) {
 export function planImport(review, choices = DEFAULT_IMPORT_CHOICES) {
   const mapping = resolveMapping(review, choices)
   const { entries, duplicates } = separateDuplicates(review, mapping)
-  const tickedEntries = entries.filter((entry) => isEntryTicked(entry, choices))
+  const checkedEntries = entries.filter((entry) => isEntryChecked(entry, choices))
 
   const flightsByAircraft = new Map()
   const flightsByBattery = new Map()
-  for (const entry of tickedEntries) {
+  for (const entry of checkedEntries) {
     const { aircraft, batteries } = getEntryRecords(mapping, entry)
     appendToGroup(flightsByAircraft, aircraft, entry.flight)
     for (const battery of batteries) appendToGroup(flightsByBattery, battery, entry.flight)
@@ -80,8 +80,8 @@ export function planImport(review, choices = DEFAULT_IMPORT_CHOICES) {
     mapping,
     entries,
     duplicates,
-    tickedEntries,
-    totalDurationSec: sumBy(tickedEntries, ({ flight }) => flight.durationSec),
+    checkedEntries,
+    totalDurationSec: sumBy(checkedEntries, ({ flight }) => flight.durationSec),
     aircraftNames: countFlights(review.aircraftNames, entries, (entry) => [entry.aircraftKey]),
     batteryLabels: countFlights(review.batteryLabels, entries, (entry) => entry.batteryKeys),
     newAircraft: archiveBeyondLimit(listDrafts(flightsByAircraft), review.slotCounts.aircraft),

@@ -14,7 +14,7 @@ export const OPEN_TASK_GROUPS = ['due', 'upcoming', 'later', 'archived']
 const UPCOMING_WINDOW = { date: 7, flights: 3 }
 
 /** Days or flights until the task is due, by its trigger. Negative when overdue. */
-export function getRemainingCount(task, { today, flightCount }) {
+function getRemainingCount(task, { today, flightCount }) {
   return task.trigger === 'date'
     ? countDaysBetween(today, task.dueDate)
     : task.dueFlightCount - flightCount

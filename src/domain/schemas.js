@@ -24,6 +24,7 @@ export const MAX_TEXT_LENGTH = {
   title: 80,
 }
 export const MAX_PHOTO_COUNT = { flight: 10, aircraft: 1 }
+export const PHOTO_DIRECTORY_NAME = 'photos'
 export const MAX_FLIGHT_COUNT = 999_999
 export const MAX_RECURRENCE_INTERVAL = 9999
 export const MAX_STARTING_HOURS = 99_999
@@ -99,7 +100,7 @@ export const taskSchema = v.pipe(
     recurEveryFlights: nullable(createIntegerSchema(1, MAX_RECURRENCE_INTERVAL)),
     remind: flagSchema,
     status: v.picklist(['open', 'done']),
-    // The date and flight count when the task was scheduled: the zero of its progress bar.
+    // The date and flight count when the task was scheduled: the start value of its progress bar.
     startDate: nullable(calendarDateSchema),
     startFlightCount: nullable(createIntegerSchema(0, Number.MAX_SAFE_INTEGER)),
   }),

@@ -1,6 +1,8 @@
 import memoize from 'lodash/memoize'
 
-const CENTS_PER_UNIT = 100
+import { CENTS_PER_UNIT } from '../domain/cost'
+import { splitDuration } from '../domain/duration'
+
 const SIZE_UNITS = ['bytes', 'kilobytes', 'megabytes', 'gigabytes']
 const SIZE_UNIT_FACTOR = 1000
 
@@ -35,12 +37,7 @@ export function createNumberFormatters({ t, language }) {
 
   /** For screen readers, which would read "0:06:12" as a time of day. */
   function formatSpokenDuration(durationSec) {
-    const countsByUnit = {
-      hours: Math.floor(durationSec / 3600),
-      minutes: Math.floor(durationSec / 60) % 60,
-      seconds: Math.floor(durationSec) % 60,
-    }
-    const phrases = Object.entries(countsByUnit)
+    const phrases = Object.entries(splitDuration(Math.floor(durationSec)))
       .filter(([, count]) => count > 0)
       .map(([unit, count]) => t(`format:duration.${unit}`, { count }))
     return phrases.join(' ') || t('format:duration.seconds', { count: 0 })

@@ -1,12 +1,12 @@
 import * as v from 'valibot'
 
+import { PHOTO_DIRECTORY_NAME } from '../../domain/schemas'
 import { photoSchema } from '../../domain/schemas'
 
 import { createDamageError, createNotBackupError } from './errors'
 
 export const MANIFEST_FILE_NAME = 'manifest.json'
 export const DATA_FILE_NAME = 'data.json'
-export const PHOTO_DIRECTORY_NAME = 'photos'
 
 /** False for the files that Finder and Explorer add, such as `.DS_Store` and `Thumbs.db`. */
 export function isPhotoEntry(entry) {

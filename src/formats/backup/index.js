@@ -1,5 +1,5 @@
 export * from './archive'
 export * from './data'
 export * from './errors'
-export { assertEntriesWithinLimits, BACKUP_LIMITS } from './limits'
+export { assertEntriesWithinLimits, assertWithinLimit, BACKUP_LIMITS } from './limits'
 export * from './manifest'

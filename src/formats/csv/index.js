@@ -1,6 +1,7 @@
 import Papa from 'papaparse'
 
 import { formatDuration } from '../../domain/duration'
+import { joinBatteryLabels } from '../../domain/flights'
 
 export const CSV_COLUMNS = [
   'flight_id',
@@ -14,7 +15,6 @@ export const CSV_COLUMNS = [
   'conditions',
   'notes',
 ]
-export const BATTERY_LABEL_SEPARATOR = ' + '
 
 const BYTE_ORDER_MARK = '\ufeff'
 const NEWLINE = '\r\n'
@@ -57,7 +57,7 @@ function toCells(flight) {
     flight.aircraftType,
     flight.durationSec,
     formatDuration(flight.durationSec),
-    [flight.batteryLabel, flight.secondBatteryLabel].filter(Boolean).join(BATTERY_LABEL_SEPARATOR),
+    joinBatteryLabels(flight),
     flight.site,
     flight.conditions,
     flight.notes,

@@ -80,10 +80,10 @@ function assignByHeader(columns) {
   if (typeColumn && !findColumn(columns, 'aircraft') && !typeColumn.cells.some(parseAircraftType)) {
     typeColumn.field = 'aircraft'
   }
-  // A date with its time can stand under "Start" or "Time", or under an unknown header.
+  // A date with its time can have the header "Start" or "Time", or an unknown one.
   if (!findColumn(columns, 'date')) {
     const dateColumn = columns.find(
-      (column) => [null, 'startTime'].includes(column.field) && holdsMostly(column, parseDate),
+      (column) => [null, 'startTime'].includes(column.field) && matchesMostCells(column, parseDate),
     )
     if (dateColumn) dateColumn.field = 'date'
   }
@@ -98,8 +98,10 @@ function isSplitDuration(matches) {
   if (matches.length < 2 || units.size < matches.length || units.has(undefined)) return false
   return matches.every(
     ({ column }, index) =>
-      holdsMostly(column, (cell) => /^\d+$/.test(cell) && (index === 0 || Number(cell) < 60)) ||
-      !column.cells.some(Boolean),
+      matchesMostCells(
+        column,
+        (cell) => /^\d+$/.test(cell) && (index === 0 || Number(cell) < 60),
+      ) || !column.cells.some(Boolean),
   )
 }
 
@@ -110,7 +112,7 @@ function selectBestMatch(matches, field) {
   const parseValue = isClockField ? parseTimeCell : (parsers[field] ?? Boolean)
   const readableMatches = matches.filter(({ column }) => column.cells.some(parseValue))
   if (readableMatches.length > 0 || field === 'id') return minBy(readableMatches, 'rank')
-  return matches.find(({ column }) => !isClockField || !holdsMostly(column, hasNoDigit))
+  return matches.find(({ column }) => !isClockField || !matchesMostCells(column, hasNoDigit))
 }
 
 /** "Time", "Temps" and "Zeit" name a start or a duration, and "Temps" also the weather. */
@@ -118,17 +120,17 @@ function assignTimeColumn(column, columns) {
   const hasStart = hasStartTime(columns)
   const hasDurationUnit = ['minutes', 'seconds'].includes(getHeaderUnits(column.header)[0])
 
-  if (holdsMostly(column, hasNoDigit)) {
+  if (matchesMostCells(column, hasNoDigit)) {
     column.field = /temps/i.test(column.header) ? 'conditions' : null
   } else if (findColumn(columns, 'duration')) {
     column.field = hasStart || hasDurationUnit ? null : 'startTime'
   } else if (hasStart || hasDurationUnit) {
     column.field = 'duration'
-  } else if (findColumn(columns, 'landingTime') || !holdsMostly(column, parseDuration)) {
+  } else if (findColumn(columns, 'landingTime') || !matchesMostCells(column, parseDuration)) {
     column.field = 'startTime'
   } else {
-    const canBeStart = holdsMostly(column, (cell) => DAYTIME_PATTERN.test(cell))
-    const hasOtherDuration = findFreeColumns(columns, parseDuration).length > 1
+    const canBeStart = matchesMostCells(column, (cell) => DAYTIME_PATTERN.test(cell))
+    const hasOtherDuration = findUnassignedColumns(columns, parseDuration).length > 1
     column.field = canBeStart && hasOtherDuration ? 'startTime' : 'duration'
     column.isInferred = canBeStart
   }
@@ -142,13 +144,16 @@ function assignByValues(columns) {
     if (column && !findColumn(columns, field)) Object.assign(column, { field, isInferred: true })
   }
 
-  inferField('id', findFreeColumns(columns, parseId)[0])
-  const clockColumns = findFreeColumns(columns, (cell) => /[:h]/i.test(cell) && parseTimeCell(cell))
-  const hasOtherTimeValue = findFreeColumns(
+  inferField('id', findUnassignedColumns(columns, parseId)[0])
+  const clockColumns = findUnassignedColumns(
+    columns,
+    (cell) => /[:h]/i.test(cell) && parseTimeCell(cell),
+  )
+  const hasOtherTimeValue = findUnassignedColumns(
     columns,
     (cell) => parseDuration(cell) ?? parseTimeCell(cell),
   ).some((column) => columns.indexOf(column) > columns.indexOf(clockColumns[0]))
-  if (hasOtherTimeValue && !holdsMostly(dateColumn, parseTimeCell)) {
+  if (hasOtherTimeValue && !matchesMostCells(dateColumn, parseTimeCell)) {
     inferField('startTime', clockColumns[0])
   }
 
@@ -157,14 +162,15 @@ function assignByValues(columns) {
   inferField('landingTime', landingColumn)
   // Numbers before the date are usually a running flight number.
   const trailingColumns = columns.slice(columns.indexOf(dateColumn))
-  if (!landingColumn) inferField('duration', findFreeColumns(trailingColumns, parseDuration)[0])
-  inferField('aircraft', findFreeColumns(columns, isName)[0])
+  if (!landingColumn)
+    inferField('duration', findUnassignedColumns(trailingColumns, parseDuration)[0])
+  inferField('aircraft', findUnassignedColumns(columns, isName)[0])
 }
 
 /** A column of times of day under an unknown header is probably the start. */
 function inferStartTime(columns) {
   if (hasStartTime(columns)) return
-  const [column] = findFreeColumns(
+  const [column] = findUnassignedColumns(
     columns,
     (cell) => DAYTIME_PATTERN.test(cell) && parseTimeCell(cell),
   )
@@ -173,11 +179,13 @@ function inferStartTime(columns) {
 
 function hasStartTime(columns) {
   const dateColumn = findColumn(columns, 'date')
-  return findColumn(columns, 'startTime') || (dateColumn && holdsMostly(dateColumn, parseTimeCell))
+  return (
+    findColumn(columns, 'startTime') || (dateColumn && matchesMostCells(dateColumn, parseTimeCell))
+  )
 }
 
 function followsStart(column, startColumn) {
-  return holdsMostly(column, (cell, rowIndex) => {
+  return matchesMostCells(column, (cell, rowIndex) => {
     const startTime = parseTimeCell(startColumn.cells[rowIndex])
     const landingTime = parseTimeCell(cell)
     const elapsedSec = startTime && landingTime ? countSecondsBetween(startTime, landingTime) : 0
@@ -189,11 +197,11 @@ function findColumn(columns, field) {
   return columns.find((column) => column.field === field)
 }
 
-function findFreeColumns(columns, isMatch) {
-  return columns.filter((column) => !column.field && holdsMostly(column, isMatch))
+function findUnassignedColumns(columns, isMatch) {
+  return columns.filter((column) => !column.field && matchesMostCells(column, isMatch))
 }
 
-function holdsMostly({ cells }, isMatch) {
+function matchesMostCells({ cells }, isMatch) {
   const matchCount = cells.filter((cell, rowIndex) => cell && isMatch(cell, rowIndex)).length
   return matchCount > cells.filter(Boolean).length / 2
 }

@@ -61,7 +61,7 @@ describe('column recognition', () => {
     [['Date,Clock,Model,Duration', '2027-06-15,14:30,Cub,5:30']],
   ])('asks to confirm the columns that it infers from the values of %j', (lines) => {
     expect(parseLines(lines)).toMatchObject({
-      flights: [{ ...EXPECTED_FLIGHT, untickedReason: 'openQuestion' }],
+      flights: [{ ...EXPECTED_FLIGHT, uncheckedReason: 'openQuestion' }],
       errors: [{ cause: 'unconfirmedColumns' }],
     })
   })
@@ -70,7 +70,7 @@ describe('column recognition', () => {
     const fields = ['date', 'site', 'aircraft', 'duration']
 
     expect(parseLines(['2027-06-15 14:30,Slope,Cub,5:30'], { fields })).toMatchObject({
-      flights: [{ ...EXPECTED_FLIGHT, site: 'Slope', untickedReason: null }],
+      flights: [{ ...EXPECTED_FLIGHT, site: 'Slope', uncheckedReason: null }],
       errors: [],
     })
   })

@@ -55,7 +55,7 @@ function resolveNumberUnit(records, headerUnits, answer) {
   const landingUnit = findUnitByLanding(records, choices)
   if (landingUnit) return { value: landingUnit }
   if (excludesLargerUnit(records)) return { value: 'seconds' }
-  return askForUnit('durationUnit', records[0], choices, suggestNumberUnit(median))
+  return createUnitQuestion('durationUnit', records[0], choices, suggestNumberUnit(median))
 }
 
 function suggestNumberUnit(median) {
@@ -81,10 +81,10 @@ function resolveClockFormat(records, headerUnits, answer) {
     return { value: 'minutesSeconds' }
   }
   const suggestsHours = isPadded ? !isTooLongAsHours : median < MIN_TYPICAL_DURATION_SEC / 2
-  return askForUnit('durationFormat', records[0], choices, choices[suggestsHours ? 1 : 0])
+  return createUnitQuestion('durationFormat', records[0], choices, choices[suggestsHours ? 1 : 0])
 }
 
-function askForUnit(option, { line, durationText }, choices, suggestion) {
+function createUnitQuestion(option, { line, durationText }, choices, suggestion) {
   return { value: suggestion, question: { option, line, value: durationText, choices, suggestion } }
 }
 

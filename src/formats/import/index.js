@@ -45,8 +45,7 @@ export const QUESTION_CAUSES = Object.values(CAUSE_BY_OPTION)
  * @property {string} site
  * @property {string} conditions
  * @property {string} notes
- * @property {string[]} truncatedFields Keys of MAX_TEXT_LENGTH, each with a `textTooLong` error.
- * @property {?('shortLog' | 'unsetClock' | 'openQuestion')} untickedReason `openQuestion` marks a
+ * @property {?('shortLog' | 'unsetClock' | 'openQuestion')} uncheckedReason `openQuestion` marks a
  *   preview that follows a question's suggestion. It must not be saved.
  * @property {string} file
  * @property {number} fileIndex

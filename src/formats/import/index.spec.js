@@ -46,7 +46,7 @@ function toExpectedResult(flights) {
   const expectedFlights = flights.map(({ batteryLabel, secondBatteryLabel, ...flight }) => ({
     ...flight,
     batteryText: [batteryLabel, secondBatteryLabel].filter(Boolean).join(' + '),
-    untickedReason: null,
+    uncheckedReason: null,
   }))
   return { flights: expectedFlights, errors: [], files: [{ kind: 'wingtally' }] }
 }

@@ -40,7 +40,7 @@ describe('date order', () => {
       },
     ])
     expect(errors).toMatchObject([{ cause: 'ambiguousDateOrder', line: 3, value: '05/03/2027' }])
-    expect(flights[1].untickedReason).toBe('openQuestion')
+    expect(flights[1].uncheckedReason).toBe('openQuestion')
   })
 
   it.each([[['15/03/2027', '03/16/2027']], [['27-06-15']]])('is asked for %j', (dates) => {
@@ -49,7 +49,7 @@ describe('date order', () => {
 
   it('follows the answer', () => {
     expect(parseDates(['05/03/2027'], { dateOrder: 'monthFirst' })).toMatchObject({
-      flights: [{ startedAt: '2027-05-03T12:00:00+02:00', untickedReason: null }],
+      flights: [{ startedAt: '2027-05-03T12:00:00+02:00', uncheckedReason: null }],
       errors: [],
     })
   })
@@ -131,7 +131,7 @@ describe('a sheet without a model column', () => {
 
   it('asks for the aircraft', () => {
     expect(parseLines(lines)).toMatchObject({
-      flights: [{ aircraftName: null, untickedReason: 'openQuestion' }],
+      flights: [{ aircraftName: null, uncheckedReason: 'openQuestion' }],
       errors: [{ cause: 'missingAircraft' }],
       files: [{ questions: [{ option: 'aircraftName' }] }],
     })
@@ -139,7 +139,7 @@ describe('a sheet without a model column', () => {
 
   it('takes the aircraft from the answer', () => {
     expect(parseLines(lines, { aircraftName: 'Cub' })).toMatchObject({
-      flights: [{ aircraftName: 'Cub', untickedReason: null }],
+      flights: [{ aircraftName: 'Cub', uncheckedReason: null }],
       errors: [],
     })
   })

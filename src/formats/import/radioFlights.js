@@ -1,3 +1,4 @@
+import { formatDuration, MAX_FLIGHT_DURATION_SEC } from '../../domain/duration'
 import {
   getLocalDate,
   getLocalTime,
@@ -18,11 +19,16 @@ const UNSET_CLOCK_PATTERN = /^(1970|2000)-/
  * @param {import('./radioLog').LogSegment[]} segments
  */
 export function createRadioFlights(segments, errors) {
-  return joinSegments(segments).map((log) => {
+  return joinSegments(segments).flatMap((log) => {
+    if (log.durationSec > MAX_FLIGHT_DURATION_SEC) {
+      const value = formatDuration(log.durationSec)
+      errors.push({ ...log.source, line: log.line, cause: 'durationOutOfRange', value })
+      return []
+    }
     const clock = toTimestamp(log.startMs, 0)
     const startedAt = toDeviceTimestamp(getLocalDate(clock), getLocalTime(clock))
-    const untickedReason = getUntickedReason(log, startedAt)
-    return createFlight({ ...log, startedAt, untickedReason }, log.source, errors)
+    const uncheckedReason = getUncheckedReason(log, startedAt)
+    return createFlight({ ...log, startedAt, uncheckedReason }, log.source, errors)
   })
 }
 
@@ -49,7 +55,7 @@ function joinSegments(segments) {
   return logs
 }
 
-function getUntickedReason({ durationSec, hasOpenQuestion }, startedAt) {
+function getUncheckedReason({ durationSec, hasOpenQuestion }, startedAt) {
   if (UNSET_CLOCK_PATTERN.test(startedAt)) return 'unsetClock'
   if (durationSec < MIN_LOG_FLIGHT_SEC) return 'shortLog'
   return hasOpenQuestion ? 'openQuestion' : null

@@ -21,11 +21,23 @@ describe('radio logs', () => {
   it('give the first timestamp and the whole seconds to the last', () => {
     expect(parseFlightFiles([buildLog(times)])).toMatchObject({
       flights: [
-        { startedAt: '2027-06-15T14:30:00+02:00', durationSec: 45, untickedReason: null, line: 2 },
+        { startedAt: '2027-06-15T14:30:00+02:00', durationSec: 45, uncheckedReason: null, line: 2 },
       ],
       errors: [],
       files: [{ kind: 'radioLog' }],
     })
+  })
+
+  it('are reported when they last more than 24 hours', () => {
+    const rows = Array.from({ length: 25 * 60 }, (_, minuteCount) =>
+      new Date(Date.UTC(2027, 5, 15, 0, minuteCount)).toISOString().slice(0, -1).replace('T', ','),
+    )
+
+    const result = parseFlightFiles([
+      buildTextFile(FILE_NAME, [HEADER, ...rows.map((row) => `${row},90`)]),
+    ])
+
+    expect(result).toMatchObject({ flights: [], errors: [{ cause: 'durationOutOfRange' }] })
   })
 
   it('leave no position in the result', () => {
@@ -91,10 +103,10 @@ describe('radio logs', () => {
     ['2027-06-15', '14:30:30.000', null],
     ['1970-01-01', '14:30:45.000', 'unsetClock'],
     ['2000-01-01', '14:30:45.000', 'unsetClock'],
-  ])('on %s from 14:30 to %s have the unticked reason %s', (date, endTime, untickedReason) => {
+  ])('on %s from 14:30 to %s have the unchecked reason %s', (date, endTime, uncheckedReason) => {
     const { flights } = parseFlightFiles([buildLog(['14:30:00.000', endTime], { date })])
 
-    expect(flights).toMatchObject([{ untickedReason }])
+    expect(flights).toMatchObject([{ uncheckedReason }])
   })
 
   it('continue across midnight, uneven rows, invalid UTF-8 and a truncated last line', () => {

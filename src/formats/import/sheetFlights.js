@@ -48,7 +48,7 @@ export function readFlightValues(record, conventions, getText) {
     site: getText(cells, 'site'),
     conditions: getText(cells, 'conditions'),
     notes: getText(cells, 'notes'),
-    untickedReason: conventions.hasOpenQuestion ? 'openQuestion' : null,
+    uncheckedReason: conventions.hasOpenQuestion ? 'openQuestion' : null,
   }
 }
 

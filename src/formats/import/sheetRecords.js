@@ -1,5 +1,6 @@
+import { BATTERY_LABEL_SEPARATOR } from '../../domain/flights'
 import { foldText } from '../../utils/text'
-import { BATTERY_LABEL_SEPARATOR, unescapeFormula } from '../csv'
+import { unescapeFormula } from '../csv'
 
 import { IMPORT_FIELDS } from './columns'
 import { parseDate, parseTimeCell } from './dates'

@@ -1,9 +1,9 @@
 import * as v from 'valibot'
 
+import { BATTERY_LABEL_SEPARATOR } from '../../domain/flights'
 import { AIRCRAFT_TYPES, MAX_TEXT_LENGTH } from '../../domain/schemas'
 import { idSchema } from '../../domain/validation'
 import { foldText } from '../../utils/text'
-import { BATTERY_LABEL_SEPARATOR } from '../csv'
 
 const TYPE_PATTERNS = {
   airplane: /^((air|aero)?plane|fixed.wing|jet|avion|(motor)?flugzeug|flache|flachenmodell)$/,
@@ -25,23 +25,18 @@ export function parseId(text) {
 }
 
 /** A flight has at most two batteries, so text with more parts stays one label. */
-export function splitBatteryLabels(batteryText) {
+function splitBatteryLabels(batteryText) {
   if (batteryText === '') return []
   const labels = batteryText.split(BATTERY_LABEL_SEPARATOR)
   return labels.length === 2 ? labels.map((label) => label.trim()) : [batteryText]
 }
 
-/**
- * Completes an ImportedFlight. Text over its limit is truncated, listed in `truncatedFields` and
- * appended in full to `errors`.
- */
+/** Completes an ImportedFlight. Text over its limit is truncated, and added in full to `errors`. */
 export function createFlight(values, source, errors) {
   const { line, batteryText = '' } = values
-  const truncatedFields = []
   const limitText = (field, text) => {
     const maxLength = MAX_TEXT_LENGTH[field]
     if (text.length <= maxLength) return text
-    truncatedFields.push(field)
     errors.push({ ...source, line, cause: 'textTooLong', value: text, field, maxLength })
     // The limit can fall inside a surrogate pair.
     return text
@@ -62,8 +57,7 @@ export function createFlight(values, source, errors) {
     site: limitText('site', values.site ?? ''),
     conditions: limitText('conditions', values.conditions ?? ''),
     notes: limitText('notes', values.notes ?? ''),
-    truncatedFields,
-    untickedReason: values.untickedReason ?? (values.aircraftName ? null : 'openQuestion'),
+    uncheckedReason: values.uncheckedReason ?? (values.aircraftName ? null : 'openQuestion'),
     file: source.file,
     fileIndex: source.fileIndex,
     line,

@@ -29,7 +29,8 @@ export default function ImportScreen({ navigation, route }) {
   }
 
   const hasUnsavedWork = !result && (session.hasCorrections || editedFileIndex !== null)
-  usePreventRemove(hasUnsavedWork, async ({ data }) => {
+  usePreventRemove(hasUnsavedWork || session.progress.isOpen, async ({ data }) => {
+    if (session.progress.isOpen) return
     const isConfirmed = await confirm({
       title: t('leave.title'),
       message: t('leave.message'),

@@ -32,6 +32,12 @@ describe('Import flights', () => {
     expect(await listFlights()).toEqual([])
   })
 
+  it('names the lines that it skipped', async () => {
+    await pickFile(`My season\n${SHEET}\nTotal,,660,,`)
+
+    expect(screen.getByText(/^flights.csv: lines 1, 5 were skipped/)).toBeOnTheScreen()
+  })
+
   it('saves the chosen aircraft type and the drafted battery only with the flights', async () => {
     const { user, repository, listFlights } = await pickFile(SHEET)
 
@@ -70,7 +76,7 @@ describe('Import flights', () => {
     expect(screen.getByRole('checkbox', { name: /^Cub, 5 minutes/ })).toBeChecked()
   })
 
-  it('imports a renamed short log once its aircraft is chosen and it is ticked', async () => {
+  it('imports a renamed short log once its aircraft is chosen and it is checked', async () => {
     const { user, listFlights } = await pickFile(SHORT_LOG, { aircraft: [buildAircraft()] })
 
     await user.press(getButton('Choose an aircraft'))

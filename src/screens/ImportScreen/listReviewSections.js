@@ -2,7 +2,7 @@ import partition from 'lodash/partition'
 import sortBy from 'lodash/sortBy'
 
 import { FREE_ACTIVE_LIMIT } from '../../domain/fleet'
-import { getUntickedReason } from '../../domain/importPlan'
+import { getUncheckedReason } from '../../domain/importPlan'
 import { QUESTION_CAUSES } from '../../formats/import'
 import { getNaturalSortKey } from '../../utils/text'
 import { FLEET_KINDS } from '../components/fleet/fleetKinds'
@@ -14,7 +14,7 @@ const COLLAPSED_ITEM_COUNT = { aircraft: 6, flights: 50, default: 3 }
 export function listReviewSections(t, { review, plan, fileOptions }) {
   const [truncations, problems] = partition(listVisibleErrors(review), { cause: 'textTooLong' })
   const [fileProblems, lineProblems] = partition(problems, isFileProblem)
-  const [untickedEntries, entries] = partition(plan.entries, getUntickedReason)
+  const [uncheckedEntries, entries] = partition(plan.entries, getUncheckedReason)
   const hasUnlinkedLabel = plan.batteryLabels.some(({ key }) => !plan.mapping.batteryByKey.get(key))
 
   return [
@@ -34,8 +34,13 @@ export function listReviewSections(t, { review, plan, fileOptions }) {
       note: hasUnlinkedLabel && t('review.unlinkedBatteries'),
       warning: describeArchived(t, 'review.archivedBatteries', 'batteries', plan.newBatteries),
     },
-    { name: 'options', rowType: 'option', items: listOptions(review.files, fileOptions) },
-    { name: 'unticked', rowType: 'flight', items: untickedEntries },
+    {
+      name: 'options',
+      rowType: 'option',
+      items: listOptions(review.files, fileOptions),
+      note: describeSkippedLines(t, review.files),
+    },
+    { name: 'unchecked', rowType: 'flight', items: uncheckedEntries },
     { name: 'flights', rowType: 'flight', items: entries },
   ].filter(({ items }) => items.length > 0)
 }
@@ -45,7 +50,7 @@ export function flattenSections(sections, expandedNames) {
   return sections.flatMap((section) => {
     const { name, rowType, items } = section
     const collapsedCount = COLLAPSED_ITEM_COUNT[name] ?? COLLAPSED_ITEM_COUNT.default
-    // The "Show all" row is not worth hiding a single item.
+    // The "Show all" row would take as much space as a single hidden item.
     const isCollapsed = items.length > collapsedCount + 1 && !expandedNames.includes(name)
     const visibleItems = isCollapsed ? items.slice(0, collapsedCount) : items
     return [{ id: name, type: 'header', section }].concat(
@@ -55,7 +60,7 @@ export function flattenSections(sections, expandedNames) {
   })
 }
 
-/** An SD card holds many logs of 0 s. They are worth a line only if no flight was found at all. */
+/** An SD card holds many logs of 0 s. They are listed only if no flight was found at all. */
 function listVisibleErrors({ errors, files, entries }) {
   const isEmptyLog = ({ cause, fileIndex }) =>
     cause === 'noFlights' && files[fileIndex].kind === 'radioLog'
@@ -79,6 +84,19 @@ function describeArchived(t, messageKey, kind, newRecords) {
   const names = newRecords.filter(({ archived }) => archived).map(FLEET_KINDS[kind].getName)
   if (names.length === 0) return null
   return t(messageKey, { limit: FREE_ACTIVE_LIMIT[kind], names: listNames(t, names) })
+}
+
+function describeSkippedLines(t, files) {
+  return files
+    .filter(({ skippedLines }) => skippedLines.length > 0)
+    .map(({ name, skippedLines }) =>
+      t('review.skippedLines', {
+        file: name,
+        count: skippedLines.length,
+        lines: listNames(t, skippedLines),
+      }),
+    )
+    .join('\n')
 }
 
 /** The columns of each sheet, and each answer that the pilot gave. */

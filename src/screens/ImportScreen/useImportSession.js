@@ -2,10 +2,13 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { DEFAULT_IMPORT_CHOICES, planImport } from '../../domain/importPlan'
+import { BACKUP_LIMITS } from '../../formats/backup'
 import { useServices } from '../../ServicesContext'
 import { useBoundUseCase } from '../../store'
 import { createImportReview, importFlights, readImportFiles, undoImport } from '../../store/import'
 import { useToast } from '../../ui'
+import { scaleProgress } from '../../utils/progress'
+import { useExclusiveRunner } from '../hooks/useExclusiveRunner'
 import { useProgress } from '../hooks/useProgress'
 
 const READING_FRACTION = 0.2
@@ -21,6 +24,7 @@ export function useImportSession() {
   const writePlan = useBoundUseCase(importFlights)
   const revertResult = useBoundUseCase(undoImport)
   const { isRunning, fraction, runWithProgress } = useProgress()
+  const runExclusively = useExclusiveRunner()
   const [phase, setPhase] = useState('reading')
   const [{ files, fileOptions, review }, setSource] = useState(EMPTY_SOURCE)
   const [pickError, setPickError] = useState(null)
@@ -33,9 +37,8 @@ export function useImportSession() {
     setPhase(nextPhase)
     try {
       await runWithProgress(operation)
-    } catch {
-      const messageKey = nextPhase === 'reading' ? 'ui:errorMessage' : 'errors:writeFailed'
-      showToast({ message: t(messageKey), tone: 'error' })
+    } catch (error) {
+      showToast({ message: describeFailure(t, nextPhase, error), tone: 'error' })
     }
   }
 
@@ -49,11 +52,11 @@ export function useImportSession() {
   async function reviewDocuments(documents, onProgress) {
     const pickedFiles = await readFiles({
       documents,
-      onProgress: (value) => onProgress(value * READING_FRACTION),
+      onProgress: scaleProgress(onProgress, 0, READING_FRACTION),
     })
     const nextReview = await createReview({
       files: pickedFiles,
-      onProgress: (value) => onProgress(READING_FRACTION + value * (1 - READING_FRACTION)),
+      onProgress: scaleProgress(onProgress, READING_FRACTION, 1),
     })
     if (isSingleRefusal(nextReview)) startSession(EMPTY_SOURCE, nextReview.errors[0])
     else startSession({ files: pickedFiles, fileOptions: {}, review: nextReview }, null)
@@ -126,13 +129,18 @@ export function useImportSession() {
     choices,
     plan,
     result,
-    pickFiles,
+    pickFiles: () => runExclusively(pickFiles),
     setFileOption,
     setFilesSkipped,
     setChoice,
     savePlan,
     undoResult,
   }
+}
+
+function describeFailure(t, phase, error) {
+  if (error.code === 'backupTooLarge') return t('logbookFull', BACKUP_LIMITS)
+  return t(phase === 'reading' ? 'ui:errorMessage' : 'errors:writeFailed')
 }
 
 /** True for one file that has nothing to review or to correct. */

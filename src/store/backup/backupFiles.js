@@ -1,5 +1,5 @@
 import { AppError } from '../../domain/AppError'
-import { PHOTO_DIRECTORY_NAME } from '../../formats/backup'
+import { PHOTO_DIRECTORY_NAME } from '../../domain/schemas'
 
 /** @typedef {import('../../ServicesContext').ZipEntry} ZipEntry */
 

@@ -2,6 +2,7 @@ import intersectionBy from 'lodash/intersectionBy'
 import noop from 'lodash/noop'
 import sumBy from 'lodash/sumBy'
 
+import { PHOTO_DIRECTORY_NAME } from '../../domain/schemas'
 import { getCurrentTimestamp, getLocalDate } from '../../domain/time'
 import {
   assertEntriesWithinLimits,
@@ -9,7 +10,6 @@ import {
   formatManifest,
   listChecksumPhotoPaths,
   MANIFEST_FILE_NAME,
-  PHOTO_DIRECTORY_NAME,
   serializeData,
 } from '../../formats/backup'
 import { scaleProgress } from '../../utils/progress'

@@ -1,6 +1,6 @@
 import { buildAircraft, buildBattery, buildFlight, DEFAULT_AIRCRAFT } from '../../../test/builders'
 import { buildSheet, startImport } from '../../../test/startImport'
-import { getUntickedReason } from '../../domain/importPlan'
+import { getUncheckedReason } from '../../domain/importPlan'
 import { formatCsvHeader, formatCsvRows } from '../../formats/csv'
 
 const ROW = '2027-06-05 10:00,Extra 330,372,,'
@@ -26,7 +26,7 @@ describe('duplicates', () => {
 
     const plan = await planTexts([buildSheet(OTHER_ROW, ROW, ROW, ROW)])
 
-    expect(plan.tickedEntries.map(({ flight }) => flight.line)).toEqual([2, 5])
+    expect(plan.checkedEntries.map(({ flight }) => flight.line)).toEqual([2, 5])
   })
 
   it('recognizes a flight that was saved with another aircraft and no battery', async () => {
@@ -75,7 +75,7 @@ describe('duplicates', () => {
       flights: [buildFlight()],
     })
 
-    expect((await planTexts([buildSheet(row)])).tickedEntries).toHaveLength(1)
+    expect((await planTexts([buildSheet(row)])).checkedEntries).toHaveLength(1)
   })
 
   it('saves the overlap of two files once', async () => {
@@ -109,21 +109,23 @@ describe('flight ids', () => {
     expect((await listFlights()).map(({ id }) => id === flight.id)).toEqual([true, false])
   })
 
-  it('lists a row unticked if its id belongs to a flight with other values', async () => {
+  it('lists a row unchecked if its id belongs to a flight with other values', async () => {
     const flight = buildFlight()
     const { planTexts } = await startImport({ flights: [flight] })
 
     const plan = await planTexts([exportFlights({ ...flight, notes: 'Edited' })])
 
-    expect(plan.entries.map(getUntickedReason)).toEqual(['changedFlight'])
-    expect(plan.tickedEntries).toEqual([])
+    expect(plan.entries.map(getUncheckedReason)).toEqual(['changedFlight'])
+    expect(plan.checkedEntries).toEqual([])
   })
 
-  it('keeps the stored flight when a row with its id is ticked', async () => {
+  it('keeps the stored flight when a row with its id is checked', async () => {
     const flight = buildFlight()
     const { importTexts, listFlights } = await startImport({ flights: [flight] })
 
-    await importTexts([exportFlights({ ...flight, notes: 'Edited' })], { ticks: { '0:2': true } })
+    await importTexts([exportFlights({ ...flight, notes: 'Edited' })], {
+      checkedByKey: { '0:2': true },
+    })
 
     expect(await listFlights()).toMatchObject([{ id: flight.id, notes: '' }, { notes: 'Edited' }])
   })

@@ -49,7 +49,7 @@ async function parseFiles(files, options, reportProgress) {
   return step.value
 }
 
-/** `untickedReason` cannot tell this: a short log has the reason `shortLog` in either case. */
+/** `uncheckedReason` cannot tell this: a short log has the reason `shortLog` in either case. */
 function isPreview({ aircraftName, fileIndex }, fileSummaries) {
   const { questions } = fileSummaries[fileIndex]
   return !aircraftName || questions.some(({ option }) => option !== 'aircraftName')

@@ -4,6 +4,7 @@ import * as v from 'valibot'
 import { archiveBeyondLimit, getEntryRecords } from '../../domain/importPlan'
 import { aircraftSchema, batterySchema, flightSchema } from '../../domain/schemas'
 import { getCurrentTimestamp } from '../../domain/time'
+import { assertWithinLimit } from '../../formats/backup'
 import { createId } from '../../utils/createId'
 import { createProgressReporter, processInChunks } from '../../utils/progress'
 import { invalidateRecords } from '../api'
@@ -31,6 +32,10 @@ const SCHEMA_BY_KIND = { aircraft: aircraftSchema, batteries: batterySchema }
 export async function importFlights(context, { plan, onProgress }) {
   const now = getCurrentTimestamp()
   const result = await context.repository.transaction(async (transaction) => {
+    const { flightCount } = await transaction.flights.getTotals({})
+    // A larger logbook could not be backed up.
+    assertWithinLimit('flightCount', flightCount + plan.checkedEntries.length)
+
     const transactionContext = { ...context, repository: transaction }
     const newAircraft = await insertDrafts(transactionContext, 'aircraft', plan.newAircraft, now)
     const newBatteries = await insertDrafts(transactionContext, 'batteries', plan.newBatteries, now)
@@ -53,13 +58,13 @@ export async function importFlights(context, { plan, onProgress }) {
         updatedAt: now,
       })
     }
-    await processInChunks(plan.tickedEntries, createProgressReporter(onProgress), (entries) =>
+    await processInChunks(plan.checkedEntries, createProgressReporter(onProgress), (entries) =>
       transaction.flights.insertRecords(entries.map(createFlight)),
     )
 
     const reductions = plan.reductions.filter(({ isEnabled }) => isEnabled)
     return {
-      flightIds: plan.tickedEntries.map(({ id }) => id),
+      flightIds: plan.checkedEntries.map(({ id }) => id),
       totalDurationSec: plan.totalDurationSec,
       newAircraft: [...newAircraft.values()],
       newBatteries: [...newBatteries.values()],

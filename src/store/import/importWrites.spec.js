@@ -1,6 +1,7 @@
 import { buildAircraft, buildBattery, buildFlight } from '../../../test/builders'
 import { buildSheet, startImport } from '../../../test/startImport'
 import { getDraftId } from '../../domain/importPlan'
+import { BACKUP_LIMITS } from '../../formats/backup'
 import { entitlementReceived } from '../premium'
 
 import { importFlights, undoImport } from './index'
@@ -19,7 +20,35 @@ async function readLogbook({ repository, listFlights }) {
   }
 }
 
+describe('the size of the logbook', () => {
+  it('cannot exceed what a backup holds', async () => {
+    const { planTexts, runUseCase } = await startImport({ flights: [buildFlight()] })
+    const plan = await planTexts([buildSheet(ROW)])
+    plan.checkedEntries = Array(BACKUP_LIMITS.flightCount).fill(plan.checkedEntries[0])
+
+    await expect(runUseCase(importFlights, { plan })).rejects.toMatchObject({
+      code: 'backupTooLarge',
+    })
+  })
+})
+
 describe('aircraft names', () => {
+  it('become two aircraft if the file gives them two types', async () => {
+    const { importTexts, listFlights } = await startImport()
+    const rows = [
+      'Date,Aircraft,Aircraft type,Duration (sec)',
+      '2027-05-01,Cub,airplane,300',
+      '2027-05-02,Cub,glider,300',
+    ]
+
+    await importTexts([rows.join('\n')])
+
+    expect(await listFlights()).toMatchObject([
+      { aircraftType: 'airplane' },
+      { aircraftType: 'glider' },
+    ])
+  })
+
   it('match an existing aircraft ignoring case', async () => {
     const { importTexts, listFlights } = await startImport({
       aircraft: [buildAircraft({ name: 'CUB' })],
@@ -53,12 +82,12 @@ describe('aircraft names', () => {
     expect(await repository.aircraft.listWithTotals()).toMatchObject([{ flightCount: 2 }])
   })
 
-  it('create no aircraft if all their flights are unticked', async () => {
+  it('create no aircraft if all their flights are unchecked', async () => {
     const { planTexts } = await startImport()
 
-    const plan = await planTexts([buildSheet(ROW)], { ticks: { '0:2': false } })
+    const plan = await planTexts([buildSheet(ROW)], { checkedByKey: { '0:2': false } })
 
-    expect(plan).toMatchObject({ tickedEntries: [], totalDurationSec: 0, newAircraft: [] })
+    expect(plan).toMatchObject({ checkedEntries: [], totalDurationSec: 0, newAircraft: [] })
   })
 })
 
@@ -145,10 +174,10 @@ describe('importFlights', () => {
     expect(result.newBatteries).toMatchObject([{ label: '3S', archived: true }])
   })
 
-  it('saves no flight of a file with an open question, even if it is ticked', async () => {
+  it('saves no flight of a file with an open question, even if it is checked', async () => {
     const { importTexts, listFlights } = await startImport()
 
-    await importTexts([buildSheet('03/04/2027,Cub,300,,')], { ticks: { '0:2': true } })
+    await importTexts([buildSheet('03/04/2027,Cub,300,,')], { checkedByKey: { '0:2': true } })
 
     expect(await listFlights()).toEqual([])
   })

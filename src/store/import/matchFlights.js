@@ -6,6 +6,7 @@ import {
   serializeSourceRow,
 } from '../../domain/importIdentity'
 import { processInChunks, scaleProgress } from '../../utils/progress'
+import { hashText } from '../hashText'
 
 /**
  * Gives each flight its id, and finds the flights that the logbook or another file also has. It
@@ -82,9 +83,7 @@ function assignFileIds(matching, entries, reportProgress) {
 function assignDerivedIds(matching, hashing, entries, reportProgress) {
   const occurrenceCounts = new Map()
   function deriveId({ flight }) {
-    const hash = hashing.createSha256()
-    hash.update(serializeSourceRow(flight))
-    const digestHex = hash.digestHex()
+    const digestHex = hashText(hashing, serializeSourceRow(flight))
     const occurrenceKey = [flight.fileIndex, digestHex].join()
     const occurrenceIndex = occurrenceCounts.get(occurrenceKey) ?? 0
     occurrenceCounts.set(occurrenceKey, occurrenceIndex + 1)

@@ -1,3 +1,4 @@
+import { PHOTO_DIRECTORY_NAME } from '../../domain/schemas'
 import { ignoreError } from '../../utils/async'
 import { createId } from '../../utils/createId'
 
@@ -6,10 +7,8 @@ import { createId } from '../../utils/createId'
  * it and deleted after the commit that releases it, so no row ever points at a missing file.
  */
 
-const PHOTO_DIRECTORY = 'photos'
-
 export function createPhotoPath(extension) {
-  return `${PHOTO_DIRECTORY}/${createId()}.${extension}`
+  return `${PHOTO_DIRECTORY_NAME}/${createId()}.${extension}`
 }
 
 export function resolvePhotoPath(files, photoPath) {
@@ -17,7 +16,7 @@ export function resolvePhotoPath(files, photoPath) {
 }
 
 export async function copyPhotoFile(files, sourcePath, photoPath) {
-  await files.createDirectory(resolvePhotoPath(files, PHOTO_DIRECTORY))
+  await files.createDirectory(resolvePhotoPath(files, PHOTO_DIRECTORY_NAME))
   await files.copyFile(sourcePath, resolvePhotoPath(files, photoPath))
 }
 
@@ -48,12 +47,12 @@ export async function runWithPhotoCleanup(context, photoPaths, write) {
 /** A file from after `launchedAtMs` can belong to a write that has not committed yet. */
 export async function removeOrphanPhotoFiles(context, launchedAtMs) {
   const { files } = context.services
-  const directory = resolvePhotoPath(files, PHOTO_DIRECTORY)
+  const directory = resolvePhotoPath(files, PHOTO_DIRECTORY_NAME)
   if (!(await files.exists(directory))) return
 
   const entries = await files.listDirectory(directory)
   const photoPaths = entries
     .filter((entry) => entry.modifiedAtMs < launchedAtMs)
-    .map((entry) => `${PHOTO_DIRECTORY}/${entry.name}`)
+    .map((entry) => `${PHOTO_DIRECTORY_NAME}/${entry.name}`)
   await removeUnreferencedFiles(context, photoPaths)
 }

@@ -1,5 +1,6 @@
 import { AppError } from '../../domain/AppError'
 import { ignoreError, raceWithTimeout } from '../../utils/async'
+import { hashText } from '../hashText'
 
 import { entitlementReceived, selectIsPremium } from './premiumSlice'
 
@@ -11,19 +12,13 @@ export function assertPremium({ getState }, feature) {
   }
 }
 
-function hashToken(hashing, token) {
-  const hash = hashing.createSha256()
-  hash.update(token)
-  return hash.digestHex()
-}
-
 /** The only place where Premium changes. `cancelled` and `unavailable` change nothing. */
 export async function applyBillingResult({ services, repository, dispatch }, { status, token }) {
   if (status === 'cancelled' || status === 'unavailable') return
   dispatch(entitlementReceived(status))
   if (status === 'pending') return
 
-  const tokenHash = status === 'owned' ? hashToken(services.hashing, token) : null
+  const tokenHash = status === 'owned' ? hashText(services.hashing, token) : null
   // A failed write does not undo a purchase: the next entitlement check repeats the write.
   await repository.settings.setPurchase(tokenHash).catch(ignoreError)
 }

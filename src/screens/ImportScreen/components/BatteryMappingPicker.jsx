@@ -25,7 +25,7 @@ export default function BatteryMappingPicker({ session, name, onClose }) {
       ...parseBatteryLabel(name.text),
       label: name.text,
     }
-    const flightCount = plan.tickedEntries.filter(({ batteryKeys }) =>
+    const flightCount = plan.checkedEntries.filter(({ batteryKeys }) =>
       batteryKeys.includes(name.key),
     ).length
     const battery = { ...values, flightCount, cycleCount: flightCount + (draft?.cycleOffset ?? 0) }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { formatDuration } from '../../../domain/duration'
 import { joinBatteryLabels } from '../../../domain/flights'
-import { getEntryRecords, getUntickedReason } from '../../../domain/importPlan'
+import { getEntryRecords, getUncheckedReason } from '../../../domain/importPlan'
 import { getLocalDate, getLocalTime } from '../../../domain/time'
 import { useFormatters } from '../../../i18n'
 import { SIZES, SPACING, useStyles } from '../../../styles'
@@ -11,7 +11,7 @@ import { Icon, Text, Touchable } from '../../../ui'
 import { joinDetails, joinSpokenParts } from '../../../utils/text'
 
 /** A flight as it will be saved. The whole row is its checkbox. */
-export default function ImportFlightRow({ entry, mapping, isTicked, onChange }) {
+export default function ImportFlightRow({ entry, mapping, isChecked, onChange }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation('import')
   const { formatDate, formatSpokenDuration, formatTime } = useFormatters()
@@ -22,21 +22,21 @@ export default function ImportFlightRow({ entry, mapping, isTicked, onChange }) 
   const start = `${formatDate(getLocalDate(startedAt), 'medium')}, ${formatTime(getLocalTime(startedAt))}`
   const details = joinDetails(start, joinBatteryLabels({ batteryLabel, secondBatteryLabel }))
   const texts = joinDetails(site, conditions, notes)
-  const untickedReason = getUntickedReason(entry)
-  const reason = untickedReason && t(`reasons.${untickedReason}`)
+  const uncheckedReason = getUncheckedReason(entry)
+  const reason = uncheckedReason && t(`reasons.${uncheckedReason}`)
 
   return (
     <Touchable
       role="checkbox"
-      aria-checked={isTicked}
+      aria-checked={isChecked}
       label={joinSpokenParts(aircraft.name, formatSpokenDuration(durationSec), details, reason)}
       accessibilityHint={texts}
-      onPress={() => onChange(!isTicked)}
+      onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
       <Icon
-        name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        color={isTicked ? 'primary' : 'onSurfaceVariant'}
+        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={isChecked ? 'primary' : 'onSurfaceVariant'}
       />
       <View style={styles.fill}>
         <View style={styles.titleLine}>

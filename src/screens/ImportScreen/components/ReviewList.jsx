@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import xor from 'lodash/xor'
 import { useTranslation } from 'react-i18next'
 
-import { isEntryTicked } from '../../../domain/importPlan'
+import { isEntryChecked } from '../../../domain/importPlan'
 import { useFormatters } from '../../../i18n'
 import { READABLE_COLUMN, SPACING, useStyles } from '../../../styles'
 import { Banner, Button, SectionHeader, SettingRow } from '../../../ui'
@@ -48,13 +48,13 @@ export default function ReviewList({ session, onEditColumns, onEditMapping }) {
   }
 
   function renderOption({ file, fileIndex, option, answer }) {
-    const askAgain = () => session.setFileOption([fileIndex], option, undefined)
+    const clearAnswer = () => session.setFileOption([fileIndex], option, undefined)
     return (
       <SettingRow
         title={t(`options.${option}`)}
         description={file.name}
         value={option === 'aircraftName' ? answer : answer && t(`answers.${answer}`)}
-        onPress={option === 'fields' ? () => onEditColumns(fileIndex) : askAgain}
+        onPress={option === 'fields' ? () => onEditColumns(fileIndex) : clearAnswer}
       />
     )
   }
@@ -103,8 +103,8 @@ export default function ReviewList({ session, onEditColumns, onEditMapping }) {
           <ImportFlightRow
             entry={item}
             mapping={plan.mapping}
-            isTicked={isEntryTicked(item, choices)}
-            onChange={(isTicked) => setChoice('ticks', item.key, isTicked)}
+            isChecked={isEntryChecked(item, choices)}
+            onChange={(isChecked) => setChoice('checkedByKey', item.key, isChecked)}
           />
         )
     }

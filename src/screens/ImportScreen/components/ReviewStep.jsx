@@ -17,7 +17,7 @@ export default function ReviewStep({ session, onEditColumns }) {
   const { buildCountStat, buildDurationStat } = useStatBuilders()
   const [editedMapping, setEditedMapping] = useState(null)
   const { plan } = session
-  const count = plan.tickedEntries.length
+  const count = plan.checkedEntries.length
   const MappingPicker = MAPPING_PICKERS[editedMapping?.kind]
 
   return (
