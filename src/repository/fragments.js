@@ -1,5 +1,7 @@
 /** SQL expressions that several queries share. The aircraft ones need `aircraft` in scope. */
 
+export const BATTERY_ID_COLUMNS = ['battery_id', 'second_battery_id']
+
 export const AIRCRAFT_PHOTO_PATH = `(
   SELECT path FROM photos WHERE photos.aircraft_id = aircraft.id ORDER BY sort_index LIMIT 1)`
 

@@ -49,15 +49,20 @@ export const MIGRATIONS = [
 
     // The trailing columns make these covering indexes for counts, totals and date filters.
     'CREATE INDEX flights_by_start ON flights (started_at_ms, local_date, duration_sec)',
-    `CREATE INDEX flights_by_aircraft
-      ON flights (aircraft_id, started_at_ms, local_date, duration_sec)`,
-    `CREATE INDEX flights_by_battery
+    `CREATE INDEX flights_by_aircraft_start ON flights
+      (aircraft_id, started_at_ms, local_date, duration_sec, battery_id, second_battery_id)`,
+    `CREATE INDEX flights_by_battery_start
       ON flights (battery_id, started_at_ms, local_date, duration_sec)
       WHERE battery_id IS NOT NULL`,
-    `CREATE INDEX flights_by_second_battery
+    `CREATE INDEX flights_by_second_battery_start
       ON flights (second_battery_id, started_at_ms, local_date, duration_sec)
       WHERE second_battery_id IS NOT NULL`,
     'CREATE INDEX flights_by_duration ON flights (duration_sec)',
+    'CREATE INDEX flights_by_aircraft_duration ON flights (aircraft_id, duration_sec)',
+    `CREATE INDEX flights_by_battery_duration ON flights (battery_id, duration_sec)
+      WHERE battery_id IS NOT NULL`,
+    `CREATE INDEX flights_by_second_battery_duration ON flights (second_battery_id, duration_sec)
+      WHERE second_battery_id IS NOT NULL`,
     `CREATE INDEX flights_by_site ON flights (site, started_at_ms) WHERE site <> ''`,
     `CREATE INDEX flights_by_conditions ON flights (conditions, started_at_ms)
       WHERE conditions <> ''`,

@@ -17,3 +17,12 @@ export async function selectValues(connection, sql, params) {
   const rows = await selectRows(connection, sql, params)
   return rows.map((row) => row.value)
 }
+
+/**
+ * Parses the `value` of a `json_group_array` query. For a long list it is faster than
+ * `selectValues` and needs less heap, because no row objects are created.
+ */
+export async function selectJsonArray(connection, sql, params) {
+  const { value } = await selectRow(connection, sql, params)
+  return JSON.parse(value)
+}

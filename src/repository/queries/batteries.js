@@ -1,9 +1,8 @@
-import { buildGroupTotalsSql } from '../fragments'
-import { selectRow, selectRows, selectValues } from '../sql'
+import { BATTERY_ID_COLUMNS, buildGroupTotalsSql } from '../fragments'
+import { selectJsonArray, selectRow, selectRows } from '../sql'
 import { batteryTable } from '../tables'
 
 const COLUMNS = batteryTable.selectList
-const BATTERY_ID_COLUMNS = ['battery_id', 'second_battery_id']
 const LAST_FLOWN_AT_MS = `MAX(${BATTERY_ID_COLUMNS.map(
   (column) => `(SELECT IFNULL(MAX(started_at_ms), 0) FROM flights WHERE ${column} = batteries.id)`,
 )})`
@@ -23,7 +22,8 @@ export async function listAll(connection) {
 }
 
 export function listActiveIds(connection) {
-  return selectValues(connection, 'SELECT id AS value FROM batteries WHERE NOT archived')
+  const sql = 'SELECT json_group_array(id) AS value FROM batteries WHERE NOT archived'
+  return selectJsonArray(connection, sql)
 }
 
 /**

@@ -1,6 +1,7 @@
 import { buildFlightCondition } from '../flightFilter'
+import { buildOrderClause, buildPageQuery } from '../flightOrder'
 import { AIRCRAFT_LABEL_COLUMNS, BATTERY_LABEL_COLUMNS, FLIGHT_TOTAL_COLUMNS } from '../fragments'
-import { JSON_LIST, selectRow, selectRows, selectValues } from '../sql'
+import { JSON_LIST, selectJsonArray, selectRow, selectRows, selectValues } from '../sql'
 import { flightTable } from '../tables'
 
 /**
@@ -25,15 +26,7 @@ const LABEL_COLUMNS = `${AIRCRAFT_LABEL_COLUMNS}, ${BATTERY_LABEL_COLUMNS}`
 const LIST_COLUMNS = `flights.id, row_id AS rowId, started_at AS startedAt,
   duration_sec AS durationSec, site, conditions, flights.notes, ${LABEL_COLUMNS}`
 const FLIGHTS_WITH_AIRCRAFT = 'flights JOIN aircraft ON aircraft.id = flights.aircraft_id'
-
-const BY_START = { column: 'started_at_ms', getKey: (flight) => Date.parse(flight.startedAt) }
-const BY_DURATION = { column: 'duration_sec', getKey: (flight) => flight.durationSec }
-const SORT_ORDERS = {
-  newest: { ...BY_START, isDescending: true },
-  oldest: { ...BY_START, isDescending: false },
-  longest: { ...BY_DURATION, isDescending: true },
-  shortest: { ...BY_DURATION, isDescending: false },
-}
+const RECENT_FLIGHT_COUNT = 200
 
 export const { upsertRecord, insertRecords } = flightTable
 
@@ -71,30 +64,34 @@ export function findLatest(connection, filter, nowMs) {
  * @param {FlightListItem} [request.before] Reads the flights that precede this one.
  * @returns {Promise<FlightListItem[]>} Always in `sortOrder`.
  */
-export async function listPage(connection, request) {
-  const { filter = {}, sortOrder = 'newest', limit, after, before } = request
-  const { column, getKey, isDescending } = SORT_ORDERS[sortOrder]
-  const scansDescending = before ? !isDescending : isDescending
-  const direction = scansDescending ? 'DESC' : 'ASC'
-  const orderClause = `ORDER BY ${column} ${direction}, row_id ${direction}`
+export async function listPage(connection, { filter = {}, sortOrder = 'newest', ...range }) {
+  const { sql, params } = await buildPageQuery(connection, { filter, sortOrder, ...range })
+  return selectListItems(connection, `(${sql})`, params, sortOrder)
+}
 
+/** The `rowId` of every match. Sorting once is cheaper than paging, if all of them are read. */
+export function listRowIds(connection, filter, sortOrder) {
   const { condition, params } = buildFlightCondition(filter)
-  const cursor = before ?? after
-  const cursorCondition = cursor
-    ? `(${column}, row_id) ${scansDescending ? '<' : '>'} (?, ?)`
-    : 'TRUE'
-  const cursorParams = cursor ? [getKey(cursor), cursor.rowId] : []
+  return selectJsonArray(
+    connection,
+    `SELECT json_group_array(row_id ${buildOrderClause(sortOrder)}) AS value
+    FROM flights WHERE ${condition}`,
+    params,
+  )
+}
 
-  // The subquery sorts index entries; only the rows of the page are read from the table.
-  const flights = await selectRows(
+/** @returns {Promise<FlightListItem[]>} */
+export function listByRowIds(connection, rowIds, sortOrder) {
+  return selectListItems(connection, JSON_LIST, [JSON.stringify(rowIds)], sortOrder)
+}
+
+function selectListItems(connection, rowIdList, params, sortOrder) {
+  return selectRows(
     connection,
     `SELECT ${LIST_COLUMNS} FROM ${FLIGHTS_WITH_AIRCRAFT}
-    WHERE row_id IN (
-      SELECT row_id FROM flights WHERE ${cursorCondition} AND ${condition} ${orderClause} LIMIT ?
-    ) ${orderClause}`,
-    [...cursorParams, ...params, limit],
+    WHERE row_id IN ${rowIdList} ${buildOrderClause(sortOrder)}`,
+    params,
   )
-  return before ? flights.reverse() : flights
 }
 
 /** @returns {Promise<{ flightCount: number, totalDurationSec: number }>} */
@@ -104,12 +101,35 @@ export function getTotals(connection, filter) {
   return selectRow(connection, sql, params)
 }
 
-/** @param {'site' | 'conditions'} column */
-export function listRecentValues(connection, column, limit) {
+/**
+ * The distinct non-empty values of `column`, most recent first.
+ *
+ * @param {'site' | 'conditions'} column
+ */
+export async function listRecentValues(connection, column, limit) {
+  const values = await selectValues(
+    connection,
+    `SELECT value FROM (
+      SELECT ${column} AS value, started_at_ms FROM flights
+      ORDER BY started_at_ms DESC LIMIT ${RECENT_FLIGHT_COUNT}
+    ) WHERE value <> '' GROUP BY value ORDER BY MAX(started_at_ms) DESC LIMIT ?`,
+    [limit],
+  )
+  if (values.length === limit) return values
+
+  // The value rarely changes, so one index seek per distinct value is cheaper than a scan.
+  const flightsWithValue = `flights WHERE ${column} <> ''`
   return selectValues(
     connection,
-    `SELECT ${column} AS value FROM flights WHERE ${column} <> ''
-    GROUP BY ${column} ORDER BY MAX(started_at_ms) DESC LIMIT ?`,
+    `WITH RECURSIVE distinct_values (value) AS (
+      SELECT ''
+      UNION ALL
+      SELECT (SELECT MIN(${column}) FROM ${flightsWithValue} AND ${column} > value)
+      FROM distinct_values WHERE value IS NOT NULL
+    )
+    SELECT value FROM distinct_values WHERE value <> ''
+    ORDER BY (SELECT MAX(started_at_ms) FROM ${flightsWithValue} AND ${column} = value) DESC
+    LIMIT ?`,
     [limit],
   )
 }

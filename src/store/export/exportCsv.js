@@ -1,13 +1,11 @@
 import { getToday } from '../../domain/time'
 import { formatCsvHeader, formatCsvRows } from '../../formats/csv'
-import { yieldToEventLoop } from '../../utils/async'
+import { createProgressReporter, processInChunks } from '../../utils/progress'
 
 import { createOutputFile } from './createOutputFile'
 
-const FLIGHTS_PER_PAGE = 500
-
 /**
- * Writes the flights to a CSV file, holding one page of them in memory at a time.
+ * Writes the flights to a CSV file, holding one chunk of them in memory at a time.
  *
  * @param {object} [request]
  * @param {import('../../repository/flightFilter').FlightFilter} [request.filter]
@@ -17,21 +15,15 @@ const FLIGHTS_PER_PAGE = 500
  * @returns {Promise<import('../../ServicesContext').OutputFile>}
  */
 export async function exportCsv({ repository, services: { files } }, request = {}) {
-  const { filter = {}, sortOrder, separator, onProgress } = request
-  const { flightCount } = await repository.flights.getTotals(filter)
+  const { filter = {}, sortOrder = 'newest', separator, onProgress } = request
+  const rowIds = await repository.flights.listRowIds(filter, sortOrder)
   const fileName = `wingtally-flights-${getToday()}.csv`
-  const pageRequest = { filter, sortOrder, limit: FLIGHTS_PER_PAGE }
 
   return createOutputFile(files, { fileName, mimeType: 'text/csv' }, async (path) => {
     await files.writeText(path, formatCsvHeader(separator))
-    let writtenCount = 0
-    let flights = await repository.flights.listPage(pageRequest)
-    while (flights.length > 0) {
+    await processInChunks(rowIds, createProgressReporter(onProgress), async (chunk) => {
+      const flights = await repository.flights.listByRowIds(chunk, sortOrder)
       await files.appendText(path, formatCsvRows(flights, separator))
-      writtenCount += flights.length
-      onProgress?.(writtenCount / flightCount)
-      await yieldToEventLoop()
-      flights = await repository.flights.listPage({ ...pageRequest, after: flights.at(-1) })
-    }
+    })
   })
 }

@@ -14,7 +14,7 @@ async function exportFlightIds({ services, runUseCase }, request) {
 
 describe('exportCsv', () => {
   it.each(FLIGHT_SORT_ORDERS)(
-    'writes tied flights once across pages, sorted by %s',
+    'writes tied flights once across chunks, sorted by %s',
     async (sortOrder) => {
       const flights = buildFlights(1001, { startedAt: NOW })
 
@@ -32,12 +32,12 @@ describe('exportCsv', () => {
     expect(ids).toEqual(flights.map((flight) => flight.id).reverse())
   })
 
-  it('reports progress after each page', async () => {
+  it('reports progress after each chunk', async () => {
     const onProgress = jest.fn()
 
     await exportFlightIds(await startDevice({ flights: buildFlights(1000) }), { onProgress })
 
-    expect(onProgress.mock.calls).toEqual([[0.5], [1]])
+    expect(onProgress.mock.calls).toEqual([[0.4], [0.8], [1]])
   })
 
   it('leaves no partial file after a failed write', async () => {

@@ -3,7 +3,7 @@ import partition from 'lodash/partition'
 import { REMINDER_TIME } from '../../domain/maintenance'
 import { getToday, toDeviceDate } from '../../domain/time'
 import { selectIsPremium } from '../premium'
-import { getLocalization } from '../settings'
+import { getTranslator } from '../settings'
 
 // iOS keeps at most 64 pending notifications.
 const MAX_SCHEDULED_COUNT = 60
@@ -27,7 +27,7 @@ async function canNotify({ services, getState }) {
 async function listDateReminders(context) {
   if (!(await canNotify(context))) return []
   const tasks = await context.repository.tasks.listWithDateReminder(getToday())
-  const { t } = getLocalization(context)
+  const t = getTranslator(context)
   return tasks.map((task) => ({
     id: task.id,
     when: toDeviceDate(task.dueDate, REMINDER_TIME),
@@ -72,7 +72,7 @@ export async function reconcileReminders(context, scheduledJsonById) {
 export async function showFlightCountReminders(context, dueTasks) {
   const tasks = dueTasks.filter((task) => task.remind)
   if (tasks.length === 0 || !(await canNotify(context))) return
-  const { t } = getLocalization(context)
+  const t = getTranslator(context)
   for (const task of tasks) {
     await context.services.reminders.schedule(task.id, new Date(), createReminderText(t, task))
   }

@@ -35,10 +35,15 @@ export async function savePreference(context, { key, value }) {
   await applyPreferences(context)
 }
 
-/** The current language with its `t` and formatters, for text that is produced outside React. */
+/** The `t` of the current language, for text that is produced outside React. */
+export function getTranslator({ i18n, getState }) {
+  return i18n.getFixedT(selectLanguage(getState()))
+}
+
+/** The current language with its `t` and formatters. Creating the formatters is slow. */
 export function getLocalization({ i18n, getState }) {
   const language = selectLanguage(getState())
-  const t = i18n.getFixedT(language)
+  const t = getTranslator({ i18n, getState })
   const formatters = createFormatters({ ...selectDeviceLocale(getState()), t, language })
   return { language, t, formatters }
 }
