@@ -1,6 +1,5 @@
 import * as v from 'valibot'
 
-import { PHOTO_DIRECTORY_NAME } from '../../domain/schemas'
 import { photoSchema } from '../../domain/schemas'
 
 import { createDamageError, createNotBackupError } from './errors'
