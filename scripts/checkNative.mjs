@@ -21,6 +21,11 @@ const HERMESC_PATH_BY_HOST = {
   win32: 'win64-bin/hermesc.exe',
 }
 
+// As in the Gradle and Xcode release builds, debug information goes into a source map.
+const HERMESC_RELEASE_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map']
+// A performance target. It is reported, but does not fail the check.
+const BYTECODE_TARGET_MB = 6
+
 function runCommand(executablePath, args) {
   const options = { cwd: PROJECT_DIRECTORY, encoding: 'utf8', maxBuffer: Infinity, stdio: 'pipe' }
   return execFileSync(executablePath, args, options)
@@ -109,9 +114,12 @@ function checkBundle(platform, outputDirectory) {
     'hermes-compiler/hermesc',
     HERMESC_PATH_BY_HOST[process.platform],
   )
-  runCommand(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath])
+  runCommand(hermescPath, [...HERMESC_RELEASE_FLAGS, '-out', bytecodePath, bundlePath])
   const megabyteCount = statSync(bytecodePath).size / 1e6
-  console.log(`${platform}: ${megabyteCount.toFixed(2)} MB of Hermes bytecode`)
+  const verdict = megabyteCount < BYTECODE_TARGET_MB ? 'PASS' : 'FAIL'
+  console.log(
+    `${platform}: ${megabyteCount.toFixed(2)} MB of Hermes bytecode; size target of ${BYTECODE_TARGET_MB} MB: ${verdict}`,
+  )
 }
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'wingtally-native-'))
