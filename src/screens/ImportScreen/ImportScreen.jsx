@@ -8,6 +8,7 @@ import { ProgressDialog, Screen, useConfirm } from '../../ui'
 import ColumnsStep from './components/ColumnsStep'
 import PickStep from './components/PickStep'
 import QuestionStep from './components/QuestionStep'
+import ReparseStep from './components/ReparseStep'
 import ResultStep from './components/ResultStep'
 import ReviewStep from './components/ReviewStep'
 import { useImportSession } from './useImportSession'
@@ -42,8 +43,8 @@ export default function ImportScreen({ navigation, route }) {
   })
 
   function renderColumns(fileIndex, onClose) {
-    async function submitFields(fields) {
-      await session.setFileOption([fileIndex], 'fields', fields)
+    function submitFields(fields) {
+      session.setFileOption([fileIndex], 'fields', fields)
       setEditedFileIndex(null)
     }
     return (
@@ -66,6 +67,7 @@ export default function ImportScreen({ navigation, route }) {
 
   function renderStep() {
     if (result) return <ResultStep result={result} onUndo={session.undoResult} />
+    if (session.needsReparse) return <ReparseStep onReparse={session.reparseFiles} />
     if (!review) return <PickStep error={session.pickError} onPick={session.pickFiles} />
     if (editedFileIndex !== null) {
       return renderColumns(editedFileIndex, () => setEditedFileIndex(null))

@@ -65,6 +65,17 @@ describe('Import flights', () => {
     expect(await listFlights()).toMatchObject([{ startedAt: '2027-03-04T12:00:00+01:00' }])
   })
 
+  it('keeps an answer for Retry if applying it fails', async () => {
+    const { user, services } = await pickFile(buildSheet('03/04/2027,Cub,300,,'))
+    services.database.failWrites(/FROM flights/)
+    await user.press(getButton('Month, day, year'))
+    services.database.allowWrites()
+
+    await user.press(getButton('Retry'))
+
+    expect(getButton('Import 1 flight')).toBeOnTheScreen()
+  })
+
   it('moves a field to the column that the pilot assigns', async () => {
     const { user } = await pickFile(buildSheet('2027-05-01,Anna,300,,Cub'))
 

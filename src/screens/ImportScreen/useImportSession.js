@@ -38,7 +38,7 @@ export function useImportSession() {
     try {
       await runWithProgress(operation)
     } catch (error) {
-      showToast({ message: describeFailure(t, nextPhase, error), tone: 'error' })
+      showToast({ message: describeFailure(t, error), tone: 'error' })
     }
   }
 
@@ -74,7 +74,7 @@ export function useImportSession() {
     }
   }
 
-  /** Parses the files again. New `fields` discard the answers that depend on the old columns. */
+  /** Drops the review. New `fields` also discard the answers that depend on the old columns. */
   function setFileOption(fileIndexes, option, value) {
     const nextOptions = { ...fileOptions }
     for (const fileIndex of fileIndexes) {
@@ -82,10 +82,15 @@ export function useImportSession() {
       const kept = option === 'fields' ? { aircraftName: previous?.aircraftName } : previous
       nextOptions[fileIndex] = { ...kept, [option]: value }
     }
-    return runPhase('reading', async (onProgress) => {
-      const nextReview = await createReview({ files, options: { files: nextOptions }, onProgress })
-      setSource({ files, fileOptions: nextOptions, review: nextReview })
-      setFilesSkipped(fileIndexes, false)
+    setSource({ files, fileOptions: nextOptions, review: null })
+    setFilesSkipped(fileIndexes, false)
+  }
+
+  function reparseFiles() {
+    setPhase('reading')
+    return runWithProgress(async (onProgress) => {
+      const nextReview = await createReview({ files, options: { files: fileOptions }, onProgress })
+      setSource({ files, fileOptions, review: nextReview })
     })
   }
 
@@ -122,6 +127,7 @@ export function useImportSession() {
   return {
     progress: { isOpen: isRunning, fraction, title: t(`progress.${phase}`) },
     hasCorrections: choices !== DEFAULT_IMPORT_CHOICES || Object.keys(fileOptions).length > 0,
+    needsReparse: files.length > 0 && !review,
     pickError,
     review,
     fileOptions,
@@ -131,6 +137,7 @@ export function useImportSession() {
     result,
     pickFiles: () => runExclusively(pickFiles),
     setFileOption,
+    reparseFiles,
     setFilesSkipped,
     setChoice,
     savePlan,
@@ -138,9 +145,9 @@ export function useImportSession() {
   }
 }
 
-function describeFailure(t, phase, error) {
+function describeFailure(t, error) {
   if (error.code === 'backupTooLarge') return t('logbookFull', BACKUP_LIMITS)
-  return t(phase === 'reading' ? 'ui:errorMessage' : 'errors:writeFailed')
+  return t('errors:writeFailed')
 }
 
 /** True for one file that has nothing to review or to correct. */

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button, Footer, Header, HeaderStats } from '../../../ui'
@@ -11,7 +11,7 @@ import ReviewList from './ReviewList'
 
 const MAPPING_PICKERS = { aircraft: AircraftMappingPicker, batteries: BatteryMappingPicker }
 
-export default function ReviewStep({ session, onEditColumns }) {
+function ReviewStep({ session, onEditColumns }) {
   const { t } = useTranslation('import')
   const backAction = useBackAction()
   const { buildCountStat, buildDurationStat } = useStatBuilders()
@@ -57,3 +57,6 @@ export default function ReviewStep({ session, onEditColumns }) {
     </>
   )
 }
+
+// Each progress update renders the screen, and nothing changes beneath the progress dialog.
+export default memo(ReviewStep, (_previousProps, { session }) => session.progress.isOpen)
