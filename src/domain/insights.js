@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy'
 import maxBy from 'lodash/maxBy'
 import sumBy from 'lodash/sumBy'
 import times from 'lodash/times'
+import uniq from 'lodash/uniq'
 
 import { DATE_RANGE_PRESETS, getYearRange } from './dateRanges'
 import { addDays, countDaysBetween, getUtcMidnightMs } from './time'
@@ -19,6 +20,8 @@ export const DEFAULT_PERIOD = 'last12Months'
 export const ALL_TIME = 'allTime'
 
 const MONTHS_PER_YEAR = 12
+// A mistyped year must not add hundreds of empty bars.
+const MAX_CONTINUOUS_YEAR_COUNT = 40
 
 function getMonth(date) {
   return date.slice(0, 7)
@@ -62,14 +65,24 @@ function mergeBuckets(buckets, getMergedId) {
   return Object.entries(groups).map(([id, group]) => ({ id, ...sumBuckets(group) }))
 }
 
-/** Twelve months, empty ones included, or the flown years if the flights span more than that. */
+function fillBuckets(ids, months) {
+  return ids.map((id) => ({ id, ...sumBuckets(months.filter((month) => month.id.startsWith(id))) }))
+}
+
+function listTimelineYears(months) {
+  const flownYears = uniq(months.map((month) => month.id.slice(0, 4)))
+  const firstYear = Number(flownYears[0])
+  const yearCount = Number(flownYears.at(-1)) - firstYear + 1
+  if (yearCount > MAX_CONTINUOUS_YEAR_COUNT) return flownYears
+  return times(yearCount, (index) => String(firstYear + index).padStart(4, '0'))
+}
+
+/** Twelve months, or years if the flights span more than that. Empty ones are included. */
 function buildTimeline(months, lastMonth) {
   const monthIds = listTwelveMonths(lastMonth)
-  if (months.some((month) => month.id < monthIds[0])) {
-    return { unit: 'year', buckets: mergeBuckets(months, (month) => month.slice(0, 4)) }
-  }
-  const monthsById = groupBy(months, 'id')
-  return { unit: 'month', buckets: monthIds.map((id) => ({ id, ...sumBuckets(monthsById[id]) })) }
+  return months.some((month) => month.id < monthIds[0])
+    ? { unit: 'year', buckets: fillBuckets(listTimelineYears(months), months) }
+    : { unit: 'month', buckets: fillBuckets(monthIds, months) }
 }
 
 /**

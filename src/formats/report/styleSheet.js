@@ -33,7 +33,8 @@ const BASE_RULES = renderHtml`
     display: grid; grid-template-columns: 1fr 1fr; gap: 10pt; margin-top: 16pt;
   }
   figure { min-width: 0; padding: 10pt 12pt; border: 0.75pt solid var(--rule); border-radius: 8pt; }
-  h3 { margin-bottom: 6pt; font-size: 10pt; color: var(--navy); }
+  figure:nth-child(3):nth-last-child(odd) { grid-column: 2; grid-row: 1 / span 2; }
+h3 { margin-bottom: 6pt; font-size: 10pt; color: var(--navy); }
   img { display: block; width: 100%; max-height: 215pt; object-fit: contain; }
 
   section { margin-top: 20pt; }

@@ -52,6 +52,7 @@ describe('ReportScreen', () => {
 
     const [{ text }] = services.sharing.sentFiles
     expect(text).toContain('<img alt="Flights per month" src="data:image/png')
+    expect(text).toContain('<img alt="Minutes per month" src="data:image/png')
     expect(text).toContain('<img alt="Flying calendar" src="data:image/png')
   })
 

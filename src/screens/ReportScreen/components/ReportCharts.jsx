@@ -8,28 +8,20 @@ import { Card } from '../../../ui'
 import CardGrid, { GRID_CARD_STYLE } from '../../components/charts/CardGrid'
 import HeatMap from '../../components/charts/HeatMap'
 import Ranking from '../../components/charts/Ranking'
-import TimelineChart from '../../components/charts/TimelineChart'
+import TimelineChart, { METRIC_NAMES } from '../../components/charts/TimelineChart'
 
-// About the height of the heat map, which is printed beside it.
-const SINGLE_TIMELINE_HEIGHT = 250
+// Both timelines together are about as tall as the heat map, which is printed beside them.
+const TIMELINE_HEIGHT = 130
 
 function listCharts(insights, t) {
   const { timeline, totals } = insights
   if (totals.flightCount === 0) return []
   // A ranking of one entry compares nothing, and the report's tables give its figure.
   const rankedKinds = ['aircraft', 'batteries'].filter((kind) => insights[kind].length > 1)
-  // The page has two columns, so the minutes complete an odd number of charts.
-  const metrics = rankedKinds.length === 1 ? ['flights', 'minutes'] : ['flights']
   return [
-    ...metrics.map((metric) => ({
+    ...METRIC_NAMES.map((metric) => ({
       title: t(`timeline.${timeline.unit}.${metric}`),
-      element: (
-        <TimelineChart
-          timeline={timeline}
-          metric={metric}
-          height={metrics.length === 1 ? SINGLE_TIMELINE_HEIGHT : undefined}
-        />
-      ),
+      element: <TimelineChart timeline={timeline} metric={metric} height={TIMELINE_HEIGHT} />,
     })),
     { title: t('calendar.title'), element: <HeatMap insights={insights} /> },
     ...rankedKinds.map((kind) => ({

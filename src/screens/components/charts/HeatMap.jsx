@@ -26,7 +26,10 @@ export default function HeatMap({ insights: { timeline, days, months, totals, bu
       {timeline.unit === 'month' ? (
         <DayGrid months={timeline.buckets} days={days} />
       ) : (
-        <MonthGrid years={timeline.buckets} months={months} />
+        <MonthGrid
+          years={timeline.buckets.filter((year) => year.flightCount > 0)}
+          months={months}
+        />
       )}
       <View style={styles.legend}>
         <Text variant="caption" color="onSurfaceVariant">
