@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst'
 import moment from 'moment'
 import 'moment/locale/de'
 import 'moment/locale/fr'
@@ -53,7 +54,7 @@ export function createDateFormatters({ t, language, countryCode, uses24HourClock
     const elapsedDayCount = countDaysBetween(date, today)
     if (elapsedDayCount === 0) return t('format:day.today')
     if (elapsedDayCount === 1) return t('format:day.yesterday')
-    return formatDate(date, 'dayHeading', today)
+    return upperFirst(formatDate(date, 'dayHeading', today))
   }
 
   function formatRelativeDay(date, today) {

@@ -59,6 +59,10 @@ describe('formatDay', () => {
   ])('writes %s as "%s"', (date, expected) => {
     expect(buildFormatters().formatDay(date, TODAY)).toBe(expected)
   })
+
+  it('capitalizes a French weekday', () => {
+    expect(buildFormatters('fr').formatDay('2027-06-06', TODAY)).toBe('Dim. 6 juin')
+  })
 })
 
 describe('formatRelativeDay', () => {

@@ -111,8 +111,8 @@ export default function CsvExportScreen({ navigation, route }) {
         {totalsQuery.data && !isLogbookEmpty && (
           <HeaderStats
             stats={[
-              buildCountStat(flightCount, t('csv.flights', { count: flightCount })),
-              buildDurationStat(totalDurationSec, t('csv.totalTime')),
+              buildCountStat(flightCount, t('flights:stats.flights', { count: flightCount })),
+              buildDurationStat(totalDurationSec, t('flights:stats.totalTime')),
             ]}
           />
         )}

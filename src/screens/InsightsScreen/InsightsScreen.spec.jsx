@@ -39,7 +39,7 @@ describe('InsightsScreen', () => {
 
     expect(screen.getByLabelText('Longest flight, 25 minutes, Extra 330')).toBeOnTheScreen()
     expect(screen.getByLabelText('Best month, 25 minutes, May 2027')).toBeOnTheScreen()
-    expect(screen.getByLabelText('Favourite day, Saturday, 67% of your flights')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Favorite day, Saturday, 67% of your flights')).toBeOnTheScreen()
   })
 
   it('labels the bars with minutes on request', async () => {

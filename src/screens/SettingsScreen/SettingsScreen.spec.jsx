@@ -93,7 +93,7 @@ describe('buying Premium', () => {
 
   it.each([
     ['unavailable', UNAVAILABLE_TEXT],
-    ['cancelled', /^Purchase cancelled/],
+    ['cancelled', /^Purchase canceled/],
     ['pending', PENDING_TEXT],
   ])('stays free and explains the status %s', async (scenario, expectedText) => {
     const { user } = await renderSettings({ scenario })
@@ -128,7 +128,7 @@ describe('buying Premium', () => {
 
   it.each([
     ['available', 'Premium is unlocked'],
-    ['cancelled', /^Purchase cancelled/],
+    ['cancelled', /^Purchase canceled/],
     ['pending', PENDING_TEXT],
   ])(
     'replaces the timeout notice with a late reply in scenario %s',
