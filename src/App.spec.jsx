@@ -120,7 +120,34 @@ describe('tablet', () => {
     expect(getButton('Log flight')).toBeOnTheScreen()
   })
 
-  it('empties the detail pane when its record is deleted', async () => {
+  it('shows the first record until another is opened', async () => {
+    await renderApp({ flights: [buildFlight({ notes: 'First loop' })] })
+
+    await setWindowSize(LANDSCAPE)
+
+    expect(screen.getByText('First loop')).toBeOnTheScreen()
+  })
+
+  it('opens no record without a detail pane', async () => {
+    await renderApp({ flights: [buildFlight({ notes: 'First loop' })] })
+
+    await setWindowSize(PORTRAIT)
+
+    expect(screen.queryByText('First loop')).toBeNull()
+  })
+
+  it('shows the next record when the first is deleted', async () => {
+    const earlierFlight = buildFlight({ startedAt: '2027-05-01T10:00:00+02:00', notes: 'Maiden' })
+    const { user } = await renderApp({ flights: [buildFlight(), earlierFlight] })
+    await setWindowSize(LANDSCAPE)
+
+    await user.press(getButton('Delete'))
+    await user.press(getButton('Delete'))
+
+    expect(screen.getByText('Maiden')).toBeOnTheScreen()
+  })
+
+  it('empties the detail pane when the only record is deleted', async () => {
     const { user } = await openFlightInLandscape()
 
     await user.press(getButton('Delete'))

@@ -17,12 +17,15 @@ export default function SplitView({ tabName, children }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const { isSplitView } = useSizeClass()
-  const [detail, setDetail] = useState(null)
+  const [selectedDetail, setDetail] = useState(null)
+  // Undefined until the list has loaded, and null if it is empty.
+  const [defaultDetail, setDefaultDetail] = useState(undefined)
   const [isListFullWidth, setIsListFullWidth] = useState(false)
   const hasDetailPane = isSplitView && !isListFullWidth
+  const detail = selectedDetail ?? defaultDetail
 
   const listPane = useMemo(
-    () => ({ hasDetailPane, detail, setDetail, setIsListFullWidth }),
+    () => ({ hasDetailPane, detail, setDetail, setDefaultDetail, setIsListFullWidth }),
     [hasDetailPane, detail],
   )
   const detailPane = useMemo(() => ({ close: () => setDetail(null) }), [])
@@ -44,7 +47,9 @@ export default function SplitView({ tabName, children }) {
           ) : (
             <Screen>
               <Header />
-              <EmptyState icon={TAB_ICONS[tabName]} message={t(`detailPlaceholder.${tabName}`)} />
+              {detail === null && (
+                <EmptyState icon={TAB_ICONS[tabName]} message={t(`detailPlaceholder.${tabName}`)} />
+              )}
             </Screen>
           )}
         </InsetsOverride>

@@ -11,9 +11,12 @@ import { StyleSheet } from 'react-native'
  *
  * @typedef {object} SizeClass
  * @property {boolean} isSplitView The window fits a list and a detail side by side.
+ * @property {boolean} isWide The window is wider than the readable column.
  * @property {boolean} isNarrow A small phone.
  * @property {boolean} isShort A phone in landscape.
  * @property {boolean} isLargeText
+ * @property {boolean} isCompactWidth Few characters fit a line: `isNarrow` or `isLargeText`.
+ * @property {boolean} isCompactHeight Few lines fit the window: `isShort` or `isLargeText`.
  */
 
 export const ThemeContext = createContext(null)

@@ -1,5 +1,6 @@
-import { useMemo } from 'react'
+import { useMemo, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
+import isEqual from 'lodash/isEqual'
 
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -10,11 +11,19 @@ import { getSizeClass } from './sizeClass'
 import { ThemeContext } from './ThemeContext'
 import { FONTS } from './typography'
 
+/** The result keeps its identity until a flag changes, so resizing does not rebuild every style. */
+function useStableSizeClass() {
+  const currentSizeClass = getSizeClass(useWindowDimensions())
+  const [sizeClass, setSizeClass] = useState(currentSizeClass)
+  if (!isEqual(sizeClass, currentSizeClass)) setSizeClass(currentSizeClass)
+  return sizeClass
+}
+
 /** Renders no view, so it can be nested to force the `colorScheme` of a subtree. */
 export default function ThemeProvider({ colorScheme, children }) {
   const isDark = colorScheme === 'dark'
   const isReducedMotion = useReducedMotion()
-  const { isSplitView, isNarrow, isShort, isLargeText } = getSizeClass(useWindowDimensions())
+  const sizeClass = useStableSizeClass()
 
   const theme = useMemo(
     () => ({
@@ -22,9 +31,9 @@ export default function ThemeProvider({ colorScheme, children }) {
       fonts: FONTS,
       isDark,
       isReducedMotion,
-      sizeClass: { isSplitView, isNarrow, isShort, isLargeText },
+      sizeClass,
     }),
-    [isDark, isReducedMotion, isSplitView, isNarrow, isShort, isLargeText],
+    [isDark, isReducedMotion, sizeClass],
   )
   const paperTheme = useMemo(() => getPaperTheme(theme), [theme])
 

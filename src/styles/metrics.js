@@ -29,3 +29,9 @@ export const PRESSED_OPACITY = 0.16
 
 /** Centers a column and limits its line length on wide screens. */
 export const READABLE_COLUMN = { width: '100%', maxWidth: SIZES.readableWidth, alignSelf: 'center' }
+
+/**
+ * Fills the free width of a wrapping row. It omits `flexShrink`: Yoga gives the only child that
+ * both grows and shrinks a basis of 0, so its siblings would never wrap.
+ */
+export const WRAPPING_FILL = { flexGrow: 1, maxWidth: '100%' }

@@ -4,7 +4,6 @@ export { default as Chip } from './controls/Chip'
 export { default as ChipRow } from './controls/ChipRow'
 export { default as Fab, FAB_CLEARANCE } from './controls/Fab'
 export { default as IconButton } from './controls/IconButton'
-export { default as SearchBar } from './controls/SearchBar'
 export { default as SegmentedControl } from './controls/SegmentedControl'
 export { default as Touchable } from './controls/Touchable'
 

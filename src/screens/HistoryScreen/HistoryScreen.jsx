@@ -10,7 +10,7 @@ import { joinDetails } from '../../utils/text'
 import FlightList from '../components/flights/FlightList'
 import { useFlightPages } from '../components/flights/useFlightPages'
 import QueryResult, { combineQueries } from '../components/QueryResult'
-import { useFullWidthList } from '../hooks/usePanes'
+import { useDefaultDetail, useFullWidthList } from '../hooks/usePanes'
 import { useSelection } from '../hooks/useSelection'
 import { useSkipWhenUnfocused } from '../hooks/useSkipWhenUnfocused'
 
@@ -39,6 +39,8 @@ export default function HistoryScreen() {
   const hasFlights = listProps.flights.length > 0
   const isLogbookEmpty = query.data !== undefined && !hasFlights && isEmpty(loadedRequest.filter)
   useFullWidthList(isLogbookEmpty)
+  const hasFirstPage = query.data !== undefined && !listProps.hasPreviousPage
+  useDefaultDetail('FlightDetail', listProps.flights[0]?.id, { skip: !hasFirstPage })
 
   function describeDay(flights) {
     return joinDetails(

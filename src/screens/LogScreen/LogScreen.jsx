@@ -10,7 +10,7 @@ import { Fab, Screen } from '../../ui'
 import { joinDetails } from '../../utils/text'
 import FlightList from '../components/flights/FlightList'
 import QueryResult, { combineQueries } from '../components/QueryResult'
-import { useFullWidthList } from '../hooks/usePanes'
+import { useDefaultDetail, useFullWidthList } from '../hooks/usePanes'
 import { useSkipWhenUnfocused } from '../hooks/useSkipWhenUnfocused'
 
 import FirstLaunch from './components/FirstLaunch'
@@ -37,6 +37,7 @@ export default function LogScreen({ navigation }) {
   // A timer outlives its aircraft, and must stay reachable.
   const isFirstLaunch = overview?.aircraftCount === 0 && !isTimerStarted
   useFullWidthList(isFirstLaunch)
+  useDefaultDetail('FlightDetail', overview?.recentFlights[0]?.id, { skip: !overview })
 
   function renderCard(timer, suggestion) {
     if (isTimerStarted) return <TimerCard timer={timer} />

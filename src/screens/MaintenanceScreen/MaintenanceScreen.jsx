@@ -9,7 +9,7 @@ import { matchesQuery } from '../../utils/text'
 import FleetFilterChip from '../components/fleet/FleetFilterChip'
 import AddMaintenanceSheet from '../components/maintenance/AddMaintenanceSheet'
 import QueryResult, { combineQueries } from '../components/QueryResult'
-import { useFullWidthList, useListPane } from '../hooks/usePanes'
+import { useDefaultDetail, useFullWidthList, useListPane } from '../hooks/usePanes'
 import { useSelection } from '../hooks/useSelection'
 import { useSkipWhenUnfocused } from '../hooks/useSkipWhenUnfocused'
 
@@ -42,6 +42,12 @@ export default function MaintenanceScreen({ route, navigation }) {
     (aircraftId === null || record.aircraftId === aircraftId) &&
     matchesQuery(record.title, searchQuery)
   const matches = { tasks: tasks.filter(isMatch), repairs: repairs.filter(isMatch) }
+  const [firstTask] = matches.tasks
+  useDefaultDetail(
+    firstTask ? 'TaskDetail' : 'RepairDetail',
+    (firstTask ?? matches.repairs[0])?.id,
+    { skip: !query.data },
+  )
 
   function clearCriteria() {
     setSearchQuery('')
@@ -58,7 +64,7 @@ export default function MaintenanceScreen({ route, navigation }) {
         filter={filter}
       />
       {aircraftId !== null && (
-        <ChipRow bleed={false} style={styles.filterRow}>
+        <ChipRow wrap={false} bleed={false} style={styles.filterRow}>
           <FleetFilterChip kind="aircraft" {...filter} />
         </ChipRow>
       )}

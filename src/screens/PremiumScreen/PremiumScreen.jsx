@@ -15,8 +15,7 @@ export default function PremiumScreen() {
   const { t } = useTranslation('premium')
   const backAction = useBackAction()
   const isPremium = useSelector(selectIsPremium)
-  const { isShort, isLargeText } = useSizeClass()
-  const hasFooter = !isShort && !isLargeText
+  const hasFooter = !useSizeClass().isCompactHeight
   const status = isPremium ? 'unlocked' : 'free'
 
   return (
@@ -36,13 +35,13 @@ export default function PremiumScreen() {
             {t(`introduction.${status}.message`)}
           </Text>
         </View>
+        {!isPremium && !hasFooter && <PurchaseActions />}
         <Card>
           <PremiumBenefits hasDescriptions />
         </Card>
         <Text variant="bodySmall" color="onSurfaceVariant" style={styles.centeredText}>
           {t('alwaysFree')}
         </Text>
-        {!isPremium && !hasFooter && <PurchaseActions />}
       </ScrollBody>
       {!isPremium && hasFooter && (
         <Footer>

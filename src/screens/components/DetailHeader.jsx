@@ -10,13 +10,12 @@ export const DETAIL_AVATAR_SIZE = 72
 export default function DetailHeader({ avatar, title, subtitle, stats, ...headerProps }) {
   const styles = useStyles(createStyles)
   const backAction = useBackAction()
-  const { isShort, isLargeText } = useSizeClass()
-  // The header does not scroll, so it omits the avatar row where height is scarce.
-  const isCompact = isShort || isLargeText
+  const { isCompactHeight } = useSizeClass()
 
+  // The header does not scroll, so it omits the avatar row where height is scarce.
   return (
-    <Header leading={backAction} title={isCompact ? title : undefined} {...headerProps}>
-      {isCompact ? (
+    <Header leading={backAction} title={isCompactHeight ? title : undefined} {...headerProps}>
+      {isCompactHeight ? (
         <Text
           variant="bodySmall"
           color="onHeaderVariant"

@@ -13,7 +13,7 @@ export default function ListHeader({
   selection,
   selectedCount,
   selectionActions,
-  children,
+  ...headerProps
 }) {
   const { t } = useTranslation()
 
@@ -24,9 +24,11 @@ export default function ListHeader({
       onPress: selection.start,
     }
     return (
-      <Header title={title} actions={canSelect ? [...actions, selectAction] : actions}>
-        {children}
-      </Header>
+      <Header
+        title={title}
+        actions={canSelect ? [...actions, selectAction] : actions}
+        {...headerProps}
+      />
     )
   }
 
@@ -38,8 +40,7 @@ export default function ListHeader({
         { icon: 'select-all', label: t('selectAll'), onPress: selection.selectAll },
         ...selectionActions.map((action) => ({ ...action, disabled: selectedCount === 0 })),
       ]}
-    >
-      {children}
-    </Header>
+      {...headerProps}
+    />
   )
 }

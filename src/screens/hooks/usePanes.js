@@ -24,6 +24,17 @@ export function useListPane() {
   return { openDetail, openId: hasDetailPane ? detail?.id : undefined }
 }
 
+/**
+ * Fills the detail pane with the list's first record until the user opens one. `id` is undefined
+ * for an empty list. `skip` keeps the previous record.
+ */
+export function useDefaultDetail(screenName, id, { skip }) {
+  const { hasDetailPane, setDefaultDetail } = useContext(ListPaneContext)
+  useLayoutEffect(() => {
+    if (hasDetailPane && !skip) setDefaultDetail(id ? { screenName, id } : null)
+  }, [hasDetailPane, skip, screenName, id, setDefaultDetail])
+}
+
 /** Removes the detail pane while `isFullWidth`, for a list that has nothing to select. */
 export function useFullWidthList(isFullWidth) {
   const { setIsListFullWidth } = useContext(ListPaneContext)

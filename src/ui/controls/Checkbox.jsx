@@ -4,23 +4,21 @@ import RowText from '../lists/RowText'
 
 import Touchable from './Touchable'
 
-export default function Checkbox({ label, description, value, onChange, disabled, style }) {
+export default function Checkbox({ label, value, onChange }) {
   const styles = useStyles(createStyles)
   return (
     <Touchable
       role="checkbox"
       label={label}
-      accessibilityHint={description}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       <Icon
         name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
         color={value ? 'primary' : 'onSurfaceVariant'}
       />
-      <RowText title={label} description={description} />
+      <RowText title={label} />
     </Touchable>
   )
 }

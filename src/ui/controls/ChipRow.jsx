@@ -1,14 +1,16 @@
 import { ScrollView, View } from 'react-native'
 
-import { SPACING, useStyles } from '../../styles'
+import { SPACING, useSizeClass, useStyles } from '../../styles'
 
 /**
  * The scrolling row extends over its parent's `SPACING.lg` padding, to the edge of the screen or
- * card. Set `bleed` to false in a parent without padding.
+ * card. Set `bleed` to false in a parent without padding. By default it wraps in a wide window,
+ * where a centered column ends before the screen's edge.
  */
-export default function ChipRow({ wrap = false, bleed = true, style, children }) {
+export default function ChipRow({ wrap, bleed = true, style, children }) {
   const styles = useStyles(createStyles)
-  if (wrap) return <View style={[styles.wrapped, style]}>{children}</View>
+  const { isWide } = useSizeClass()
+  if (wrap ?? isWide) return <View style={[styles.wrapped, style]}>{children}</View>
   return (
     <ScrollView
       horizontal

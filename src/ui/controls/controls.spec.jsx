@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
-import { Button, Chip, SearchBar, SegmentedControl } from '..'
+import { Button, Chip, SegmentedControl } from '..'
 import { renderUi } from '../../../test/renderUi'
+
+import SearchBar from './SearchBar'
 
 jest.useFakeTimers()
 

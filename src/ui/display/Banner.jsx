@@ -8,7 +8,6 @@ import Text from './Text'
 
 const TONES = {
   info: { color: 'primary', icon: 'information-outline' },
-  success: { color: 'success', icon: 'check-circle-outline' },
   warning: { color: 'warning', icon: 'alert-outline' },
   error: { color: 'error', icon: 'alert-circle-outline' },
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { RADIUS, SPACING, useStyles } from '../../styles'
+import { RADIUS, SPACING, useStyles, WRAPPING_FILL } from '../../styles'
 
 import Text from './Text'
 
@@ -39,6 +39,6 @@ function createStyles({ colors }) {
       alignItems: 'center',
       columnGap: SPACING.sm,
     },
-    title: { flexGrow: 1, flexShrink: 1 },
+    title: WRAPPING_FILL,
   }
 }

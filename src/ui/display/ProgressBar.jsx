@@ -5,7 +5,7 @@ import clamp from 'lodash/clamp'
 import { RADIUS, useStyles, useTheme } from '../../styles'
 
 /** Without a `label` the bar is decorative, and adjacent text must state its value. */
-export default function ProgressBar({ fraction, color = 'primary', label, style }) {
+export default function ProgressBar({ fraction, color = 'primary', label }) {
   const styles = useStyles(createStyles)
   const { colors } = useTheme()
   const percentage = Math.round(clamp(fraction || 0, 0, 1) * 100)
@@ -18,7 +18,7 @@ export default function ProgressBar({ fraction, color = 'primary', label, style 
     'aria-valuenow': percentage,
   }
   return (
-    <View style={[styles.track, style]} {...accessibilityProps}>
+    <View style={styles.track} {...accessibilityProps}>
       <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
     </View>
   )

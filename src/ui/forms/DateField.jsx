@@ -8,15 +8,7 @@ import DateTimeInput from './DateTimeInput'
 import Field from './Field'
 
 /** `value` is a calendar date or null. */
-export default function DateField({
-  label,
-  value,
-  onChange,
-  isClearable = false,
-  placeholder,
-  error,
-  hint,
-}) {
+export default function DateField({ label, value, onChange, isClearable = false, error, hint }) {
   const { t } = useTranslation('ui')
   const { formatDate } = useFormatters()
   return (
@@ -25,7 +17,7 @@ export default function DateField({
         mode="date"
         label={label}
         text={value ? formatDate(value, 'long') : null}
-        placeholder={placeholder ?? t('chooseDate')}
+        placeholder={t('chooseDate')}
         pickerValue={toDeviceDate(value || getToday())}
         onPick={(timestamp) => onChange(getLocalDate(timestamp))}
         error={error}

@@ -10,7 +10,7 @@ import DateTimeInput from './DateTimeInput'
 import Field from './Field'
 
 /** `value` is a timestamp. The pickers edit its local date and time, whatever its UTC offset. */
-export default function DateTimeField({ label, value, onChange, error, hint }) {
+export default function DateTimeField({ label, value, onChange, error }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation('ui')
   const { formatDate, formatTime } = useFormatters()
@@ -19,7 +19,7 @@ export default function DateTimeField({ label, value, onChange, error, hint }) {
   const pickerValue = toDeviceDate(date, time)
 
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} error={error}>
       <View style={styles.row}>
         <DateTimeInput
           mode="date"

@@ -14,7 +14,7 @@ export default function FieldRow({ children }) {
 }
 
 function createStyles({ sizeClass }) {
-  const isStacked = sizeClass.isNarrow || sizeClass.isLargeText
+  const isStacked = sizeClass.isCompactWidth
   return {
     row: { flexDirection: isStacked ? 'column' : 'row', gap: SPACING.md },
     column: isStacked ? {} : { flex: 1 },

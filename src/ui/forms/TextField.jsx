@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { KeyboardController } from 'react-native-keyboard-controller'
 
-import { SPACING, useStyles } from '../../styles'
+import { SPACING, useStyles, WRAPPING_FILL } from '../../styles'
 import BareInput from '../controls/BareInput'
 import Text from '../display/Text'
 
@@ -25,8 +25,6 @@ export default function TextField({
   label,
   value,
   onChange,
-  onFocus,
-  onBlur,
   error,
   hint,
   unit,
@@ -42,16 +40,6 @@ export default function TextField({
   const styles = useStyles(createStyles)
   const [isFocused, setIsFocused] = useState(false)
   const isNearLimit = maxLength !== undefined && value.length >= maxLength * COUNTER_THRESHOLD
-
-  function handleFocus(event) {
-    setIsFocused(true)
-    onFocus?.(event)
-  }
-
-  function handleBlur(event) {
-    setIsFocused(false)
-    onBlur?.(event)
-  }
 
   return (
     <Field
@@ -69,8 +57,8 @@ export default function TextField({
             accessibilityHint={error || hint || unit}
             value={value}
             onChangeText={onChange}
-            onFocus={handleFocus}
-            onBlur={handleBlur}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             multiline={multiline}
             returnKeyType={returnKeyType}
             autoComplete="off"
@@ -94,7 +82,7 @@ function createStyles({ sizeClass: { isLargeText } }) {
   return {
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     // `trailing` wraps to the next line when less than flexBasis remains for the input.
-    frame: { flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? '100%' : 136 },
+    frame: { ...WRAPPING_FILL, flexBasis: isLargeText ? 200 : 136 },
     input: { paddingHorizontal: 14 },
     multiline: { minHeight: 104, maxHeight: 200, paddingVertical: 14, textAlignVertical: 'top' },
     unit: { paddingRight: 14 },

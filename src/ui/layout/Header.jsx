@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { applyOpacity, SIZES, SPACING, useSizeClass, useStyles } from '../../styles'
 import IconButton from '../controls/IconButton'
+import SearchBar from '../controls/SearchBar'
 import Text from '../display/Text'
 
 import HeaderMenu from './HeaderMenu'
@@ -12,19 +13,23 @@ import { useFullBleedStyle } from './useFullBleedStyle'
 // Keeps a 4.5:1 contrast for `onHeaderVariant` text over a white photo.
 const PHOTO_SCRIM_OPACITY = 0.72
 
-/** `leading` and each of `actions` hold `IconButton` props. `children` span the full width. */
+/**
+ * `leading` and each of `actions` hold `IconButton` props, and `search` holds `SearchBar` props.
+ * `children` span the full width.
+ */
 export default function Header({
   title,
   leading,
   actions = [],
   menuItems = [],
+  search,
   backgroundImageUri,
   children,
 }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
   const fullBleedStyle = useFullBleedStyle()
-  const { isNarrow } = useSizeClass()
+  const { isNarrow, isShort } = useSizeClass()
 
   return (
     <View style={[styles.header, fullBleedStyle, { paddingTop: insets.top }]}>
@@ -49,11 +54,13 @@ export default function Header({
             </Text>
           )}
         </View>
+        {search && isShort && <SearchBar style={styles.inlineSearch} {...search} />}
         {actions.map((action) => (
           <IconButton key={action.label} variant="header" {...action} />
         ))}
         {menuItems.length > 0 && <HeaderMenu items={menuItems} />}
       </View>
+      {search && !isShort && <SearchBar {...search} />}
       {children}
     </View>
   )
@@ -70,6 +77,7 @@ function createStyles({ colors, sizeClass }) {
       paddingHorizontal: SPACING.xs,
     },
     title: { flex: 1, paddingLeft: SPACING.md },
+    inlineSearch: { flex: 2, marginTop: SPACING.xs, marginBottom: SPACING.xs },
     titleAfterLeading: { paddingLeft: sizeClass.isNarrow ? 0 : SPACING.sm },
   }
 }

@@ -8,17 +8,16 @@ const MAX_FONT_SCALE = 1.4
 
 export default function HeaderStats({ stats }) {
   const styles = useStyles(createStyles)
-  const { isShort, isLargeText } = useSizeClass()
-  const isCompact = isShort || isLargeText
+  const { isCompactHeight } = useSizeClass()
   return (
     <View style={styles.row}>
       {stats.map(({ value, label, spokenValue = value }) => (
         <View key={label} accessible aria-label={`${spokenValue} ${label}`} style={styles.stat}>
           <Text
-            variant={isCompact ? 'figure' : 'figureLarge'}
+            variant={isCompactHeight ? 'figure' : 'figureLarge'}
             color="onHeader"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={!isCompact && styles.largeValue}
+            style={!isCompactHeight && styles.largeValue}
           >
             {value}
           </Text>

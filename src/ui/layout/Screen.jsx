@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../../styles'
 
-export default function Screen({ color = 'background', style, children }) {
+export default function Screen({ color = 'background', children }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
   return (
@@ -12,7 +12,7 @@ export default function Screen({ color = 'background', style, children }) {
       style={[styles.fill, styles[color], { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {/* Absolutely positioned children ignore padding, so they need an inset parent. */}
-      <View style={[styles.fill, style]}>{children}</View>
+      <View style={styles.fill}>{children}</View>
     </View>
   )
 }

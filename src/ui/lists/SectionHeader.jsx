@@ -1,14 +1,14 @@
 import { View } from 'react-native'
 
-import { SIZES, SPACING, useStyles } from '../../styles'
+import { SIZES, SPACING, useStyles, WRAPPING_FILL } from '../../styles'
 import Button from '../controls/Button'
 import Text from '../display/Text'
 
 /** `action` holds `Button` props. The background is opaque, so the header can be sticky. */
-export default function SectionHeader({ title, detail, action, style }) {
+export default function SectionHeader({ title, detail, action }) {
   const styles = useStyles(createStyles)
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <Text variant="section" role="heading" style={styles.title}>
         {title}
       </Text>
@@ -34,7 +34,7 @@ function createStyles({ colors, sizeClass: { isLargeText } }) {
       paddingTop: SPACING.sm,
       backgroundColor: colors.background,
     },
-    title: { flexGrow: 1, flexShrink: 1 },
+    title: isLargeText ? WRAPPING_FILL : { flex: 1 },
     detail: { maxWidth: isLargeText ? '100%' : '55%' },
     action: { marginRight: -SPACING.md },
   }

@@ -16,13 +16,11 @@ export default function SettingRow({
   value,
   badge,
   trailing,
-  isDestructive = false,
   onPress,
   ...rowProps
 }) {
   const styles = useStyles(createStyles)
-  const { isNarrow, isLargeText } = useSizeClass()
-  const isStacked = isNarrow || isLargeText
+  const isStacked = useSizeClass().isCompactWidth
   const statusText = [value, badge].filter(Boolean).join(', ')
   const status = statusText !== '' && (
     <View style={isStacked ? styles.stackedStatus : styles.inlineStatus}>
@@ -43,12 +41,8 @@ export default function SettingRow({
       onPress={onPress}
       {...rowProps}
     >
-      {icon && <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />}
-      <RowText
-        title={title}
-        description={description}
-        color={isDestructive ? 'error' : 'onSurface'}
-      >
+      {icon && <Icon name={icon} color="primary" />}
+      <RowText title={title} description={description}>
         {isStacked && status}
       </RowText>
       {!isStacked && status}

@@ -6,14 +6,13 @@ import RowText from '../lists/RowText'
 /** A radio button if `isSelected` is a boolean, and a plain button if it is undefined. */
 export default function OptionRow({ option, isSelected, onPress }) {
   const styles = useStyles(createStyles)
-  const { label, description, icon, leading, isDestructive, disabled } = option
+  const { label, description, icon, leading, isDestructive } = option
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       label={label}
       accessibilityHint={description}
       aria-checked={isSelected}
-      disabled={disabled}
       onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >

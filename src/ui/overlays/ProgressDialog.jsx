@@ -2,12 +2,11 @@ import { View } from 'react-native'
 
 import ProgressBar from '../display/ProgressBar'
 import Spinner from '../display/Spinner'
-import Text from '../display/Text'
 
 import Dialog from './Dialog'
 
 /** Blocks the app during long work. Without a numeric `fraction` it shows a spinner. */
-export default function ProgressDialog({ isOpen, title, detail, fraction }) {
+export default function ProgressDialog({ isOpen, title, fraction }) {
   return (
     <Dialog isOpen={isOpen} title={title}>
       {Number.isFinite(fraction) ? (
@@ -16,11 +15,6 @@ export default function ProgressDialog({ isOpen, title, detail, fraction }) {
         <View accessible role="progressbar" aria-label={title}>
           <Spinner size="large" />
         </View>
-      )}
-      {Boolean(detail) && (
-        <Text variant="bodySmall" color="onSurfaceVariant">
-          {detail}
-        </Text>
       )}
     </Dialog>
   )

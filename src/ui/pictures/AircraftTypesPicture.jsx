@@ -7,9 +7,9 @@ import AircraftAvatar from './AircraftAvatar'
 export default function AircraftTypesPicture() {
   const styles = useStyles(createStyles)
   const { isNarrow, isShort } = useSizeClass()
-  const size = isNarrow || isShort ? 64 : 92
+  const size = isNarrow || isShort ? 56 : 92
   return (
-    <View style={isShort ? styles.row : styles.column}>
+    <View style={isNarrow ? styles.row : styles.column}>
       <View style={styles.row}>
         <AircraftAvatar type="airplane" size={size} />
         <AircraftAvatar type="glider" size={size} />

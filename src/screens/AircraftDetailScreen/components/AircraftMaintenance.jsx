@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next'
 
 import { sumCostCents } from '../../../domain/cost'
 import { useListMaintenanceQuery } from '../../../store/maintenance'
-import { Banner, SectionHeader, SettingRow } from '../../../ui'
+import { SectionHeader, SettingRow } from '../../../ui'
 import { joinDetails } from '../../../utils/text'
 import AddMaintenanceSheet from '../../components/maintenance/AddMaintenanceSheet'
 import RepairRow from '../../components/maintenance/RepairRow'
 import TaskRow from '../../components/maintenance/TaskRow'
 import { useCostFormatter } from '../../components/maintenance/useCostFormatter'
+import QueryErrorBanner from '../../components/QueryErrorBanner'
 import SectionNote from '../../components/SectionNote'
 import { useSkipWhenUnfocused } from '../../hooks/useSkipWhenUnfocused'
 
@@ -34,13 +35,7 @@ export default function AircraftMaintenance({ aircraft: { id: aircraftId } }) {
         title={t('title')}
         action={{ label: t('add'), onPress: () => setIsAddSheetOpen(true) }}
       />
-      {isError && (
-        <Banner
-          tone="error"
-          message={t('ui:errorMessage')}
-          action={{ label: t('ui:retry'), onPress: refetch }}
-        />
-      )}
+      {isError && <QueryErrorBanner onRetry={refetch} />}
       {data && !hasRecords && <SectionNote>{t('aircraft.empty')}</SectionNote>}
       {tasks.slice(0, MAX_TASK_ROW_COUNT).map((task) => (
         <TaskRow

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { formatDuration } from '../../../domain/duration'
 import { useFormatters } from '../../../i18n'
+import { useSizeClass } from '../../../styles'
 import { CountPill, Text } from '../../../ui'
 import { joinDetails, joinSpokenParts } from '../../../utils/text'
 import AircraftPicture from '../../components/photos/AircraftPicture'
@@ -11,6 +12,7 @@ import RecordRow from '../../components/RecordRow'
 function AircraftRow({ record: aircraft, today, ...rowProps }) {
   const { t } = useTranslation('aircraft')
   const { formatNumber, formatRelativeDay, formatSpokenDuration } = useFormatters()
+  const { isCompactWidth } = useSizeClass()
   const { flightCount, lastFlownDate, name, totalDurationSec, type } = aircraft
   const lastFlown =
     lastFlownDate === today
@@ -29,7 +31,8 @@ function AircraftRow({ record: aircraft, today, ...rowProps }) {
       )}
       leading={<AircraftPicture type={type} photoPath={aircraft.photoPath} />}
       title={name}
-      subtitle={subtitle}
+      // The picture conveys the type where the line has no room for both.
+      subtitle={(isCompactWidth && lastFlown) || subtitle}
       value={<CountPill label={formatNumber(flightCount)} />}
       caption={
         <Text variant="figureSmall" color="onSurfaceVariant">

@@ -11,7 +11,7 @@ export default function FilterChips({ criteria, onChange }) {
   const { t } = useTranslation('history')
 
   return (
-    <ChipRow bleed={false} style={styles.row}>
+    <ChipRow wrap={false} bleed={false} style={styles.row}>
       <PeriodChip period={criteria.period} onChange={(period) => onChange({ period })} />
       <FleetFilterChip
         kind="aircraft"

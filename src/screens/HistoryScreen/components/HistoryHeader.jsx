@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { FLIGHT_SORT_ORDERS } from '../../../domain/flights'
-import { OptionSheet, SearchBar } from '../../../ui'
+import { OptionSheet } from '../../../ui'
 import { useDeleteFlights } from '../../components/flights/useDeleteFlights'
 import ListHeader from '../../components/ListHeader'
 
@@ -58,8 +58,8 @@ export default function HistoryHeader({
         createExportAction(selectionFilter),
         { icon: 'trash-can-outline', label: t('common:delete'), onPress: deleteSelected },
       ]}
+      search={search && { ...search, placeholder: t('search') }}
     >
-      {search && <SearchBar placeholder={t('search')} {...search} />}
       <OptionSheet
         isOpen={isSortSheetOpen}
         title={t('common:sortBy')}

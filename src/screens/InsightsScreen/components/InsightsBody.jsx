@@ -17,7 +17,7 @@ export default function InsightsBody({ insights, years, period, onPeriodChange }
   const styles = useStyles(createStyles)
   const { t } = useTranslation('insights')
   const navigation = useNavigation()
-  const chipProps = { years, value: period, onChange: onPeriodChange }
+  const chipProps = { years, value: period, onChange: onPeriodChange, wrap: false }
 
   const renderEmptyState = (key, onPress) => (
     <EmptyState

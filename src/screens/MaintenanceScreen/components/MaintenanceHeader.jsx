@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { SearchBar } from '../../../ui'
 import FleetPicker from '../../components/fleet/FleetPicker'
 import ListHeader from '../../components/ListHeader'
 import PostponeDialog from '../../components/maintenance/PostponeDialog'
@@ -48,8 +47,10 @@ export default function MaintenanceHeader({ hasRecords, matches, selection, sear
       selection={selection}
       selectedCount={tasks.length + repairs.length}
       selectionActions={tasks.length > 0 ? [postponeAction, deleteAction] : [deleteAction]}
+      search={
+        isSearchOpen && hasRecords && { ...search, placeholder: t('search'), autoFocus: true }
+      }
     >
-      {isSearchOpen && hasRecords && <SearchBar autoFocus placeholder={t('search')} {...search} />}
       <FleetPicker
         kind="aircraft"
         isOpen={openDialog === 'filter'}

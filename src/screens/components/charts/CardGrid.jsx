@@ -1,15 +1,13 @@
 import { Children } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import chunk from 'lodash/chunk'
 
-import { SPACING, useStyles } from '../../../styles'
-
-const WIDE_MIN_WIDTH = 660
+import { SPACING, useSizeClass, useStyles } from '../../../styles'
 
 /** Rows of equal-width cards. A wide window doubles `columnCount`. */
 export default function CardGrid({ columnCount = 1, children }) {
   const styles = useStyles(createStyles)
-  const isWide = useWindowDimensions().width >= WIDE_MIN_WIDTH
+  const { isWide } = useSizeClass()
   const rows = chunk(Children.toArray(children), isWide ? columnCount * 2 : columnCount)
 
   return rows.map((cards) => (

@@ -8,10 +8,10 @@ export function getPeriodLabel(t, period) {
 }
 
 /** Selects a `Period`: the last 12 months, all time, or one of `years`. */
-export default function PeriodChips({ years, value, onChange, style }) {
+export default function PeriodChips({ years, value, onChange, ...rowProps }) {
   const { t } = useTranslation('insights')
   return (
-    <ChipRow style={style}>
+    <ChipRow {...rowProps}>
       {[DEFAULT_PERIOD, ALL_TIME, ...years].map((period) => (
         <Chip
           key={period}

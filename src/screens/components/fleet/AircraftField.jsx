@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useListFleetQuery } from '../../../store/fleet'
 import { AircraftSilhouette, Chip, ChipRow, Field } from '../../../ui'
+import QueryErrorBanner from '../QueryErrorBanner'
 
 import FleetPicker from './FleetPicker'
 import { useAddFleetRecord } from './useAddFleetRecord'
@@ -15,9 +16,17 @@ const MAX_CHIP_COUNT = 5
  */
 export default function AircraftField({ value, onChange, error, retainedId }) {
   const { t } = useTranslation('aircraft')
-  const { data: allAircraft = [] } = useListFleetQuery('aircraft')
+  const { data: allAircraft = [], isError, refetch } = useListFleetQuery('aircraft')
   const addAircraft = useAddFleetRecord('aircraft')
   const [isPickerOpen, setIsPickerOpen] = useState(false)
+
+  if (isError) {
+    return (
+      <Field label={t('flights:fields.aircraft')}>
+        <QueryErrorBanner onRetry={refetch} />
+      </Field>
+    )
+  }
 
   const recent = allAircraft
     .filter((aircraft) => !aircraft.archived && aircraft.id !== retainedId)

@@ -1,12 +1,11 @@
 import { useState } from 'react'
-import { View } from 'react-native'
 import sortBy from 'lodash/sortBy'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { useListFleetQuery } from '../../../store/fleet'
 import { selectToday } from '../../../store/session'
-import { SPACING, useStyles } from '../../../styles'
+import { useSizeClass } from '../../../styles'
 import { Chip, ChipRow } from '../../../ui'
 import { getNaturalSortKey } from '../../../utils/text'
 import { useSkipWhenUnfocused } from '../../hooks/useSkipWhenUnfocused'
@@ -27,7 +26,7 @@ export default function BatteryChips({
   excludedId,
   onToggle,
 }) {
-  const styles = useStyles(createStyles)
+  const { isNarrow, isWide, isCompactHeight } = useSizeClass()
   const { t } = useTranslation('batteries')
   const today = useSelector(selectToday)
   const { skip } = useSkipWhenUnfocused()
@@ -52,9 +51,9 @@ export default function BatteryChips({
   const hasNoActiveBatteries = suggestions?.length === 0
 
   return (
-    <View style={styles.row}>
+    <>
       {/* The key scrolls the row back to its start, where a picked battery appears. */}
-      <ChipRow key={otherIds.join()} style={styles.chips}>
+      <ChipRow key={otherIds.join()} wrap={isWide || !(isNarrow || isCompactHeight)}>
         {[...others, ...suggested].map((battery) => (
           <Chip
             key={battery.id}
@@ -64,16 +63,16 @@ export default function BatteryChips({
             onPress={() => onToggle(battery.id)}
           />
         ))}
-        {hasNoActiveBatteries && <Chip icon="plus" label={t('add')} onPress={addBattery} />}
+        {hasNoActiveBatteries ? (
+          <Chip icon="plus" label={t('add')} onPress={addBattery} />
+        ) : (
+          <Chip
+            label={t('common:more')}
+            spokenLabel={t('more')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
       </ChipRow>
-      {/* Outside the scrolling row, so that it is always visible. */}
-      {!hasNoActiveBatteries && (
-        <Chip
-          label={t('common:more')}
-          spokenLabel={t('more')}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      )}
       <FleetPicker
         kind="batteries"
         isOpen={isPickerOpen}
@@ -83,13 +82,6 @@ export default function BatteryChips({
         onSelect={(id) => !selectedIds.includes(id) && onToggle(id)}
         onClose={() => setIsPickerOpen(false)}
       />
-    </View>
+    </>
   )
-}
-
-function createStyles() {
-  return {
-    row: { flexDirection: 'row' },
-    chips: { flexShrink: 1, marginRight: SPACING.sm },
-  }
 }

@@ -4,7 +4,8 @@ import { useSelector } from 'react-redux'
 
 import { selectToday } from '../../../store/session'
 import { EmptyState } from '../../../ui'
-import { useListPane } from '../../hooks/usePanes'
+import { useDefaultDetail, useListPane } from '../../hooks/usePanes'
+import { useSkipWhenUnfocused } from '../../hooks/useSkipWhenUnfocused'
 import RecordList from '../RecordList'
 
 import { FLEET_KINDS } from './fleetKinds'
@@ -24,6 +25,7 @@ export default function FleetList({
   const { openDetail, openId } = useListPane()
   const { detailScreen, icon } = FLEET_KINDS[kind]
   const openRecord = useCallback((id) => openDetail(detailScreen, id), [openDetail, detailScreen])
+  useDefaultDetail(detailScreen, records[0]?.id, useSkipWhenUnfocused())
 
   if (records.length === 0 && searchQuery.trim()) {
     return (

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { HeaderTabs, OptionSheet, SearchBar } from '../../../ui'
+import { HeaderTabs, OptionSheet } from '../../../ui'
 import { joinDetails } from '../../../utils/text'
 import { useSearchToggle } from '../../hooks/useSearchToggle'
 import ListHeader from '../ListHeader'
@@ -52,8 +52,8 @@ export default function FleetListHeader({
         { ...getArchiveAction(t, isArchivedTab), onPress: toggleArchived },
         { icon: 'trash-can-outline', label: t('common:delete'), onPress: deleteSelected },
       ]}
+      search={isSearchOpen && { ...search, placeholder: t('search'), autoFocus: true }}
     >
-      {isSearchOpen && <SearchBar autoFocus placeholder={t('search')} {...search} />}
       <HeaderTabs
         tabs={Object.entries(recordsByTab).map(([key, records]) => ({
           key,

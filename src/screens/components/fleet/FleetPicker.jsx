@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy'
 import { useTranslation } from 'react-i18next'
 
 import { useListFleetQuery } from '../../../store/fleet'
-import { PickerDialog } from '../../../ui'
+import { Dialog, PickerDialog } from '../../../ui'
 import { getNaturalSortKey, joinDetails } from '../../../utils/text'
 
 import { FLEET_KINDS } from './fleetKinds'
@@ -16,8 +16,23 @@ function OpenFleetPicker({
   ...dialogProps
 }) {
   const { t } = useTranslation(kind)
-  const { data: records, isLoading } = useListFleetQuery(kind)
+  const { data: records, isLoading, isError, refetch } = useListFleetQuery(kind)
   const { getName, describe, renderAvatar } = FLEET_KINDS[kind]
+
+  if (isError) {
+    return (
+      <Dialog
+        isOpen
+        title={t('choose')}
+        message={t('ui:errorMessage')}
+        onClose={dialogProps.onClose}
+        actions={[
+          { label: t('ui:cancel'), onPress: dialogProps.onClose },
+          { label: t('ui:retry'), variant: 'primary', onPress: refetch },
+        ]}
+      />
+    )
+  }
 
   const options = sortBy(records?.filter(isOffered), [
     'archived',

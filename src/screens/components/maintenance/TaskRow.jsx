@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { useFormatters } from '../../../i18n'
-import { SPACING, useStyles } from '../../../styles'
+import { SPACING, useSizeClass, useStyles } from '../../../styles'
 import { IconButton, ProgressBar, Text } from '../../../ui'
 import { joinSpokenParts } from '../../../utils/text'
 import AircraftPicture from '../photos/AircraftPicture'
@@ -19,6 +19,7 @@ function TaskRow({ task, isSingleAircraft = false, canComplete = true, ...rowPro
   const { t } = useTranslation('maintenance')
   const navigation = useNavigation()
   const formatters = useFormatters()
+  const { isCompactWidth } = useSizeClass()
 
   const { id, title } = task
   const color = TASK_GROUP_COLORS[task.group]
@@ -39,7 +40,7 @@ function TaskRow({ task, isSingleAircraft = false, canComplete = true, ...rowPro
             numberOfLines={1}
             style={styles.detail}
           >
-            {`${detail} ·`}
+            {isCompactWidth ? detail : `${detail} ·`}
           </Text>
           <Text variant="label" color={color}>
             {remainingText}
@@ -51,7 +52,7 @@ function TaskRow({ task, isSingleAircraft = false, canComplete = true, ...rowPro
         canComplete && (
           <IconButton
             icon="check"
-            variant="tonal"
+            variant={rowProps.isHighlighted ? 'primary' : 'tonal'}
             label={t('complete.actionForTask', { title })}
             onPress={() => navigation.navigate('RepairForm', { taskId: id })}
           />
@@ -64,13 +65,9 @@ function TaskRow({ task, isSingleAircraft = false, canComplete = true, ...rowPro
 
 export default memo(TaskRow)
 
-function createStyles({ sizeClass: { isNarrow, isLargeText } }) {
+function createStyles({ sizeClass: { isCompactWidth } }) {
   return {
-    subtitle: {
-      flexDirection: 'row',
-      flexWrap: isNarrow || isLargeText ? 'wrap' : 'nowrap',
-      columnGap: SPACING.xs,
-    },
+    subtitle: isCompactWidth ? {} : { flexDirection: 'row', gap: SPACING.xs },
     detail: { flexShrink: 1 },
   }
 }

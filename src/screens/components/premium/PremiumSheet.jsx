@@ -9,18 +9,17 @@ import PurchaseActions from './PurchaseActions'
 
 export default function PremiumSheet({ isOpen, feature, onClose }) {
   const { t } = useTranslation('premium')
-  const { isShort, isLargeText } = useSizeClass()
-  // Where height is scarce, the benefits would push the buttons off the screen.
-  const isCompact = isShort || isLargeText
+  const { isCompactHeight } = useSizeClass()
 
+  // Where height is scarce, the benefits would push the buttons off the screen.
   return (
     <Sheet isOpen={isOpen} title={t(`features.${feature}.title`)} onClose={onClose}>
       <Text color="onSurfaceVariant">
         {t(`features.${feature}.message`, { limit: FREE_ACTIVE_LIMIT[feature] })}
       </Text>
-      {!isCompact && <PremiumBenefits />}
+      {!isCompactHeight && <PremiumBenefits />}
       <PurchaseActions onDismiss={onClose} />
-      {isCompact && <PremiumBenefits />}
+      {isCompactHeight && <PremiumBenefits />}
     </Sheet>
   )
 }
