@@ -1,3 +1,4 @@
+import { unzip, zip } from 'fflate'
 import { captureRef } from 'react-native-view-shot'
 
 import { createBilling } from './billing'
@@ -21,6 +22,13 @@ import { createFakeReminders } from './shared/reminders'
 import { createZip } from './shared/zip'
 import { createSharing } from './sharing'
 
+function promisify(operation) {
+  return (...args) =>
+    new Promise((resolve, reject) =>
+      operation(...args, (error, result) => (error ? reject(error) : resolve(result))),
+    )
+}
+
 // All flight counts share one name, because op-sqlite's web build holds at most five databases.
 function getStorageName(sample) {
   if (!sample) return 'wingtally'
@@ -42,7 +50,8 @@ export async function createBrowserServices({ sample, billing, notifications }) 
     database: createDatabase(storageName),
     preferences,
     files,
-    zip: createZip(files),
+    // fflate uses workers, as a phone uses a native thread.
+    zip: createZip(files, { zip: promisify(zip), unzip: promisify(unzip) }),
     hashing: createHashing(),
     sharing: createSharing(files),
     documentPicker: createDocumentPicker(files),

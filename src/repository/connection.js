@@ -5,7 +5,13 @@ import { MIGRATIONS } from './migrations'
 import { selectRow } from './sql'
 
 const SCHEMA_VERSION = MIGRATIONS.length
-const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // Large sorts and the journal of a bulk insert would otherwise spill to temporary files.
+  'temp_store = MEMORY',
+]
 
 export async function runTransaction(connection, operation) {
   try {

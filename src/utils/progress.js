@@ -22,9 +22,9 @@ export function scaleProgress(reportProgress, startFraction, endFraction) {
   return (fraction) => reportProgress(startFraction * (1 - fraction) + endFraction * fraction)
 }
 
-export async function processInChunks(items, reportProgress, processChunk) {
-  for (let index = 0; index < items.length; index += CHUNK_SIZE) {
-    await processChunk(items.slice(index, index + CHUNK_SIZE))
-    await reportProgress(Math.min(1, (index + CHUNK_SIZE) / items.length))
+export async function processInChunks(items, reportProgress, processChunk, chunkSize = CHUNK_SIZE) {
+  for (let index = 0; index < items.length; index += chunkSize) {
+    await processChunk(items.slice(index, index + chunkSize))
+    await reportProgress(Math.min(1, (index + chunkSize) / items.length))
   }
 }

@@ -6,8 +6,13 @@ function isFileEntry({ name }) {
   return !name.endsWith('/')
 }
 
-/** `Zip` with real archives, over the result of `createMemoryFiles`. */
-export function createZip(files) {
+/**
+ * `Zip` with real archives, over the result of `createMemoryFiles`.
+ *
+ * @param {{ zip?: Function, unzip?: Function }} [codec] Replaces `zipSync` and `unzipSync`, and can
+ *   return promises.
+ */
+export function createZip(files, { zip = zipSync, unzip = unzipSync } = {}) {
   return {
     async createArchive(sourceDirectory, archivePath) {
       if (await files.exists(archivePath)) throw new Error(`archivePath "${archivePath}" exists`)
@@ -18,7 +23,7 @@ export function createZip(files) {
       for (const path of files.listFilePaths(sourceDirectory)) {
         bytesByName[path.slice(sourceDirectory.length + 1)] = await files.readBytes(path)
       }
-      await files.writeBytes(archivePath, zipSync(bytesByName))
+      await files.writeBytes(archivePath, await zip(bytesByName))
     },
 
     async listEntries(archivePath) {
@@ -37,7 +42,7 @@ export function createZip(files) {
 
     async extractArchive(archivePath, outputDirectory) {
       // Android does not create the directory of an empty directory entry.
-      const bytesByName = unzipSync(await files.readBytes(archivePath), { filter: isFileEntry })
+      const bytesByName = await unzip(await files.readBytes(archivePath), { filter: isFileEntry })
       await files.createDirectory(outputDirectory)
       for (const [name, bytes] of Object.entries(bytesByName)) {
         // `files` rejects a ".." segment, as both platforms reject path traversal.

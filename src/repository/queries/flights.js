@@ -1,3 +1,6 @@
+import noop from 'lodash/noop'
+
+import { scaleProgress } from '../../utils/progress'
 import { buildFlightCondition } from '../flightFilter'
 import { buildOrderClause, buildPageQuery } from '../flightOrder'
 import { AIRCRAFT_LABEL_COLUMNS, BATTERY_LABEL_COLUMNS, FLIGHT_TOTAL_COLUMNS } from '../fragments'
@@ -27,6 +30,7 @@ const LIST_COLUMNS = `flights.id, row_id AS rowId, started_at AS startedAt,
   duration_sec AS durationSec, site, conditions, flights.notes, ${LABEL_COLUMNS}`
 const FLIGHTS_WITH_AIRCRAFT = 'flights JOIN aircraft ON aircraft.id = flights.aircraft_id'
 const RECENT_FLIGHT_COUNT = 200
+const PROGRESS_AFTER_WRITE = 0.8
 
 export const { upsertRecord, insertRecords } = flightTable
 
@@ -149,4 +153,26 @@ export function listByIds(connection, ids) {
 export function listByStartTimes(connection, timestamps) {
   const sql = `SELECT ${flightTable.selectList} FROM flights WHERE started_at_ms IN ${JSON_LIST}`
   return selectRows(connection, sql, [JSON.stringify(timestamps.map(Date.parse))])
+}
+
+/**
+ * Drops the indexes of `flights`, runs `write(onWriteProgress)` and creates them again. When most
+ * rows change, sorting once per index is several times faster than updating it for each row.
+ * Call it in a transaction, whose rollback also restores the indexes.
+ */
+export async function runWithoutIndexes(connection, write, onProgress = noop) {
+  // The index of the unique id has no `sql`, and stays.
+  const indexes = await selectRows(
+    connection,
+    `SELECT name, sql FROM sqlite_schema
+    WHERE type = 'index' AND tbl_name = 'flights' AND sql IS NOT NULL`,
+  )
+  for (const { name } of indexes) await connection.execute(`DROP INDEX ${name}`)
+  await write(scaleProgress(onProgress, 0, PROGRESS_AFTER_WRITE))
+
+  const onIndexProgress = scaleProgress(onProgress, PROGRESS_AFTER_WRITE, 1)
+  for (const [createdCount, { sql }] of indexes.entries()) {
+    await connection.execute(sql)
+    onIndexProgress((createdCount + 1) / indexes.length)
+  }
 }

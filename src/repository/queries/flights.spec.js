@@ -9,7 +9,11 @@ import {
   subtractHours,
 } from '../../../test/builders'
 import { createDevice } from '../../../test/createDevice'
+import { createFakeDatabase } from '../../../test/fakes'
 import { FLIGHT_SORT_ORDERS } from '../../domain/flights'
+import { ignoreError } from '../../utils/async'
+import { createRepository } from '..'
+import { selectRows } from '../sql'
 
 const getIds = (flights) => flights.map((flight) => flight.id)
 
@@ -106,6 +110,29 @@ describe('listPage', () => {
   })
 
   it.each(FLIGHT_SORT_ORDERS)(
+    'merges both battery positions in the order %s',
+    async (sortOrder) => {
+      const batteries = [buildBattery(), buildBattery()]
+      const flights = [3, 1, 2, 2, 5, 4].map((value, index) =>
+        buildFlight({
+          batteryId: batteries[index % 2].id,
+          secondBatteryId: batteries[1 - (index % 2)].id,
+          startedAt: subtractHours(NOW, value),
+          durationSec: value,
+        }),
+      )
+      const { repository } = await createDevice({ batteries, flights })
+      const allFlights = await repository.flights.listPage({ sortOrder, limit: 99 })
+      const request = { filter: { batteryId: batteries[0].id }, sortOrder, limit: 3 }
+
+      const after = await repository.flights.listPage({ ...request, after: allFlights[0] })
+      const before = await repository.flights.listPage({ ...request, before: allFlights[5] })
+
+      expect([after, before]).toEqual([allFlights.slice(1, 4), allFlights.slice(2, 5)])
+    },
+  )
+
+  it.each(FLIGHT_SORT_ORDERS)(
     'returns the neighbours of any cursor in the order %s',
     async (sortOrder) => {
       const property = fc.asyncProperty(flightsArbitrary, fc.nat(), async (flights, seedIndex) => {
@@ -147,5 +174,38 @@ describe('listRecentValues', () => {
     const { repository } = await createDevice({ flights })
 
     expect(await repository.flights.listRecentValues('site', 3)).toEqual(['B', 'A', 'C'])
+  })
+
+  it('finds the values that precede a long run of one value', async () => {
+    const flights = [...Array(250).fill('B'), 'C', '', 'A', 'C', 'D'].map((site, index) =>
+      buildFlight({ site, startedAt: subtractHours(NOW, index) }),
+    )
+    const { repository } = await createDevice({ flights })
+
+    expect(await repository.flights.listRecentValues('site', 3)).toEqual(['B', 'C', 'A'])
+  })
+})
+
+describe('runWithoutIndexes', () => {
+  async function listIndexes(database) {
+    await createRepository(database).open()
+    const connection = await database.open()
+    return selectRows(
+      connection,
+      `SELECT sql FROM sqlite_schema WHERE type = 'index' ORDER BY name`,
+    )
+  }
+
+  it.each([
+    ['succeeds', () => Promise.resolve()],
+    ['fails', () => Promise.reject(new Error('SQLITE_FULL'))],
+  ])('leaves every index of the schema if the write %s', async (_outcome, write) => {
+    const { repository, services } = await createDevice({ flights: [buildFlight()] })
+
+    await repository
+      .transaction((transaction) => transaction.flights.runWithoutIndexes(write))
+      .catch(ignoreError)
+
+    expect(await listIndexes(services.database)).toEqual(await listIndexes(createFakeDatabase()))
   })
 })

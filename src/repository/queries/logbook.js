@@ -10,6 +10,8 @@ import {
   taskTable,
 } from '../tables'
 
+import { runWithoutIndexes } from './flights'
+
 /**
  * All records, in the shapes of `domain/schemas.js`.
  *
@@ -45,14 +47,17 @@ function listOwnedPhotos({ aircraft, flights, photos }) {
  * @param {Logbook} logbook
  * @param {(fraction: number) => void} [onProgress]
  */
-export async function replaceAll(connection, logbook, onProgress) {
-  for (const table of DELETE_ORDER) await connection.execute(`DELETE FROM ${table}`)
-  await aircraftTable.insertRecords(connection, logbook.aircraft)
-  await batteryTable.insertRecords(connection, logbook.batteries)
-  await flightTable.insertRecords(connection, logbook.flights, onProgress)
-  await taskTable.insertRecords(connection, logbook.tasks)
-  await repairTable.insertRecords(connection, logbook.repairs)
-  await photoTable.insertRecords(connection, listOwnedPhotos(logbook))
+export function replaceAll(connection, logbook, onProgress) {
+  async function replaceRecords(onWriteProgress) {
+    for (const table of DELETE_ORDER) await connection.execute(`DELETE FROM ${table}`)
+    await aircraftTable.insertRecords(connection, logbook.aircraft)
+    await batteryTable.insertRecords(connection, logbook.batteries)
+    await flightTable.insertRecords(connection, logbook.flights, onWriteProgress)
+    await taskTable.insertRecords(connection, logbook.tasks)
+    await repairTable.insertRecords(connection, logbook.repairs)
+    await photoTable.insertRecords(connection, listOwnedPhotos(logbook))
+  }
+  return runWithoutIndexes(connection, replaceRecords, onProgress)
 }
 
 /** @returns {Promise<Record<keyof Logbook, number>>} */

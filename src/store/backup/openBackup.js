@@ -15,7 +15,7 @@ import {
   parseManifest,
 } from '../../formats/backup'
 import { ignoreError } from '../../utils/async'
-import { scaleProgress } from '../../utils/progress'
+import { createProgressReporter, processInChunks, scaleProgress } from '../../utils/progress'
 import { createTemporaryDirectory } from '../temporaryFiles'
 
 import { assertFreeSpace, hashFiles, listBackupEntries } from './backupFiles'
@@ -34,6 +34,7 @@ import { assertFreeSpace, hashFiles, listBackupEntries } from './backupFiles'
 
 // The rows and indexes of one byte of data.json, in both the write-ahead log and the database.
 const DATABASE_BYTES_PER_DATA_BYTE = 4
+const BYTES_PER_HASH = 256_000
 
 // The zip library rejects a truncated archive and a file of another type in the same way.
 function createUnreadableError({ name }, reason) {
@@ -78,8 +79,9 @@ async function readBackupFiles({ files, hashing }, rootDirectory, onProgress) {
   const dataBytes = await files.readBytes(`${rootDirectory}/${DATA_FILE_NAME}`)
   const paths = listChecksumPhotoPaths(entries)
   const hash = hashing.createSha256()
-  hash.update(dataBytes)
-  await hashFiles(files, { hash, rootDirectory, paths }, scaleProgress(onProgress, 0, 0.4))
+  const reportHashing = createProgressReporter(scaleProgress(onProgress, 0, 0.1))
+  await processInChunks(dataBytes, reportHashing, (bytes) => hash.update(bytes), BYTES_PER_HASH)
+  await hashFiles(files, { hash, rootDirectory, paths }, scaleProgress(onProgress, 0.1, 0.4))
   const sha256 = hash.digestHex()
   if (sha256 !== manifest.sha256) {
     throw createDamageError(`sha256 is ${sha256}, expected ${manifest.sha256}`)

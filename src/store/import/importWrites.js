@@ -58,9 +58,15 @@ export async function importFlights(context, { plan, onProgress }) {
         updatedAt: now,
       })
     }
-    await processInChunks(plan.checkedEntries, createProgressReporter(onProgress), (entries) =>
-      transaction.flights.insertRecords(entries.map(createFlight)),
-    )
+    function insertFlights(onInsertProgress) {
+      const reportProgress = createProgressReporter(onInsertProgress)
+      return processInChunks(plan.checkedEntries, reportProgress, (entries) =>
+        transaction.flights.insertRecords(entries.map(createFlight)),
+      )
+    }
+    const isMostOfLogbook = plan.checkedEntries.length > flightCount
+    if (isMostOfLogbook) await transaction.flights.runWithoutIndexes(insertFlights, onProgress)
+    else await insertFlights(onProgress)
 
     const reductions = plan.reductions.filter(({ isEnabled }) => isEnabled)
     return {
