@@ -77,12 +77,12 @@ export function toContents(logbook) {
 }
 
 /** Picks, verifies and restores a document, as the Restore screen does. */
-export async function restoreDocument({ services, runUseCase }, queuedDocument) {
+export async function restoreDocument({ services, runUseCase }, queuedDocument, onProgress) {
   services.documentPicker.queuePick([queuedDocument])
   const [pickedDocument] = await services.documentPicker.pickDocuments('zip')
-  const backup = await runUseCase(openBackup, { pickedDocument })
+  const backup = await runUseCase(openBackup, { pickedDocument, onProgress })
   try {
-    await runUseCase(restoreBackup, { backup })
+    await runUseCase(restoreBackup, { backup, onProgress })
   } finally {
     await runUseCase(closeBackup, backup)
   }

@@ -1,3 +1,5 @@
+import zipObject from 'lodash/zipObject'
+
 import importSqlite from '../setup/importSqlite.cjs'
 
 const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP)\b/i
@@ -15,14 +17,16 @@ async function openEngine(fileBytes) {
   return { capi, db }
 }
 
-function runStatement(db, sql, params) {
+export function runStatement(db, sql, params) {
   let statement
   try {
     statement = db.prepare(sql)
     if (params.length > 0) statement.bind(params.map((value) => value ?? null))
     const rows = []
-    while (statement.step()) rows.push(statement.get({}))
-    return rows
+    while (statement.step()) rows.push(statement.get([]))
+    // `get({})` would decode the column names again for each row.
+    const columnNames = rows.length > 0 ? statement.getColumnNames() : []
+    return rows.map((values) => zipObject(columnNames, values))
   } catch (cause) {
     // sqlite-wasm runs outside Jest's realm, so its errors fail `instanceof Error`.
     throw new Error(cause.message, { cause })
