@@ -17,6 +17,18 @@ export async function captureFirstLaunch({ t, locate, openApp, openTab, press, f
   await capture('flight-form-error')
 }
 
+export async function captureAllArchived({ t, locate, openApp, openTab, press, capture }) {
+  await openApp('sample=demo')
+  await openTab('Aircraft')
+  await press(t('select'))
+  await press(t('selectAll'))
+  await press(t('fleet:archive'))
+  await capture('aircraft-all-archived')
+  await openTab('Log')
+  await locate('heading', t('log:noActiveAircraft.title')).waitFor()
+  await capture('log-all-archived')
+}
+
 export async function captureLog({ t, locate, openApp, press, fill, scrollTo, capture }) {
   await openApp('sample=demo')
   await press('4S #3')
