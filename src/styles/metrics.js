@@ -23,6 +23,9 @@ export const SIZES = {
   readableWidth: 640,
 }
 
+/** Text in headers and floating buttons does not scroll, so it must leave room for the content. */
+export const MAX_FIXED_FONT_SCALE = 1.4
+
 export const MOTION_DURATION_MS = 200
 export const DISABLED_OPACITY = 0.45
 export const PRESSED_OPACITY = 0.16

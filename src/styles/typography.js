@@ -23,6 +23,6 @@ export const TEXT_VARIANTS = {
   figureSmall: { fontFamily: FONTS.mono, fontSize: 14, lineHeight: 20, letterSpacing: -0.3 },
   figure: { fontFamily: FONTS.mono, fontSize: 16, lineHeight: 22, letterSpacing: -0.4 },
   figureLarge: { fontFamily: FONTS.mono, fontSize: 24, lineHeight: 32, letterSpacing: -0.6 },
-  readout: { fontFamily: FONTS.mono, fontSize: 44, lineHeight: 56, letterSpacing: -1 },
+  readout: { fontFamily: FONTS.mono, fontSize: 40, lineHeight: 56, letterSpacing: -1 },
   readoutLarge: { fontFamily: FONTS.mono, fontSize: 60, lineHeight: 76, letterSpacing: -1 },
 }

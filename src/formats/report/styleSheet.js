@@ -35,7 +35,8 @@ const BASE_RULES = renderHtml`
   figure { min-width: 0; padding: 10pt 12pt; border: 0.75pt solid var(--rule); border-radius: 8pt; }
   figure:nth-child(3):nth-last-child(odd) { grid-column: 2; grid-row: 1 / span 2; }
 h3 { margin-bottom: 6pt; font-size: 10pt; color: var(--navy); }
-  img { display: block; width: 100%; max-height: 215pt; object-fit: contain; }
+  img { display: block; width: 100%; max-height: 190pt; object-fit: contain; }
+figure:nth-child(-n + 2) img { max-height: 95pt; }
 
   section { margin-top: 20pt; }
   h2 { margin-bottom: 5pt; font-size: 14pt; color: var(--navy); }

@@ -81,7 +81,7 @@ export default function MaintenanceScreen({ route, navigation }) {
           )
         }
       </QueryResult>
-      {hasRecords && !selection.isActive && (
+      {hasRecords && !selection.isActive && !searchQuery && (
         <Fab
           label={t('add')}
           variant={openId ? 'tonal' : 'accent'}

@@ -24,6 +24,7 @@ export default function Button({
   spokenLabel = value ? `${label} ${value}` : label,
   isLoading = false,
   disabled = false,
+  labelProps,
   style,
   ...touchableProps
 }) {
@@ -49,7 +50,7 @@ export default function Button({
       {isLoading && <Spinner color={contentColor} />}
       {!isLoading && icon && <Icon name={icon} size={iconSize} color={contentColor} />}
       <View style={styles.content}>
-        <Text variant={textVariant} color={contentColor} style={styles.label}>
+        <Text variant={textVariant} color={contentColor} style={styles.label} {...labelProps}>
           {label}
         </Text>
         {Boolean(value) && (

@@ -66,7 +66,14 @@ export default function Chip({
       >
         {leading && <View>{leading}</View>}
         {iconName && <Icon name={iconName} size={ICON_SIZE} color={contentColor} />}
-        <Text variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          color={contentColor}
+          numberOfLines={1}
+          // Numbered batteries differ only at the end of their labels.
+          ellipsizeMode="middle"
+          style={styles.label}
+        >
           {label}
         </Text>
         {isDropdown && !onRemove && <Icon name="menu-down" size={ICON_SIZE} color={contentColor} />}
@@ -85,10 +92,10 @@ export default function Chip({
   )
 }
 
-function createStyles({ colors }) {
+function createStyles({ colors, sizeClass }) {
   return {
     // A column that stretches its target: Yoga gives a row with a growing child its maximum width.
-    chip: { maxWidth: 288 },
+    chip: { maxWidth: sizeClass.isLargeText ? 328 : 288 },
     removableChip: { flexDirection: 'row' },
     layer: {
       position: 'absolute',
@@ -116,6 +123,7 @@ function createStyles({ colors }) {
     content: {
       flexShrink: 1,
       gap: 6,
+      paddingVertical: SPACING.sm,
       paddingLeft: SPACING.md,
       paddingRight: SPACING.md,
     },

@@ -2,19 +2,28 @@ import { View } from 'react-native'
 
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { applyOpacity, RADIUS, SIZES, SPACING, useStyles } from '../../styles'
+import { applyOpacity, MAX_FIXED_FONT_SCALE, RADIUS, SIZES, SPACING, useStyles } from '../../styles'
 
 import Button from './Button'
 
 /** Bottom padding that keeps a list's last row clear of the Fab. It excludes the bottom inset. */
 export const FAB_CLEARANCE = SIZES.fab + 2 * SPACING.lg
 
+// A second line would make the Fab taller than its clearance.
+const LABEL_PROPS = { maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE, numberOfLines: 1 }
+
 export default function Fab({ icon = 'plus', variant = 'accent', ...buttonProps }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
   return (
     <View style={[styles.container, { bottom: insets.bottom + SPACING.lg }]}>
-      <Button icon={icon} variant={variant} style={styles.button} {...buttonProps} />
+      <Button
+        icon={icon}
+        variant={variant}
+        labelProps={LABEL_PROPS}
+        style={styles.button}
+        {...buttonProps}
+      />
     </View>
   )
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { RADIUS, SPACING, useStyles } from '../../styles'
+import { MAX_FIXED_FONT_SCALE, RADIUS, SPACING, useStyles } from '../../styles'
 import Icon from '../display/Icon'
 
 import BareInput from './BareInput'
@@ -25,6 +25,7 @@ export default function SearchBar({ value, onChange, placeholder, style, ...inpu
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.input}
         {...inputProps}
       />

@@ -1,27 +1,33 @@
 import { View } from 'react-native'
+import sumBy from 'lodash/sumBy'
 
-import { SPACING, useSizeClass, useStyles } from '../../styles'
+import { MAX_FIXED_FONT_SCALE, SPACING, useSizeClass, useStyles } from '../../styles'
 import Text from '../display/Text'
 
-// The header does not scroll, so its text must leave room for the content.
-const MAX_FONT_SCALE = 1.4
+// The most characters that fit one line at full size on a 360 dp screen.
+const MAX_REGULAR_LENGTH = 18
 
 export default function HeaderStats({ stats }) {
   const styles = useStyles(createStyles)
-  const { isCompactHeight } = useSizeClass()
+  const { isCompactHeight, isCompactWidth } = useSizeClass()
+  const isDense = isCompactWidth || sumBy(stats, 'value.length') > MAX_REGULAR_LENGTH
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isDense && styles.denseRow]}>
       {stats.map(({ value, label, spokenValue = value }) => (
         <View key={label} accessible aria-label={`${spokenValue} ${label}`} style={styles.stat}>
           <Text
             variant={isCompactHeight ? 'figure' : 'figureLarge'}
             color="onHeader"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={!isCompactHeight && styles.largeValue}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            style={isDense && !isCompactHeight && styles.denseValue}
           >
             {value}
           </Text>
-          <Text variant="caption" color="onHeaderVariant" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color="onHeaderVariant"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {label}
           </Text>
         </View>
@@ -30,18 +36,19 @@ export default function HeaderStats({ stats }) {
   )
 }
 
-function createStyles({ sizeClass: { isNarrow, isShort } }) {
+function createStyles({ sizeClass: { isShort } }) {
   return {
     row: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      columnGap: isNarrow ? SPACING.lg : SPACING.xxl,
+      columnGap: SPACING.xxl,
       rowGap: SPACING.sm,
       paddingHorizontal: SPACING.lg,
       paddingTop: isShort ? 0 : SPACING.xs,
       paddingBottom: isShort ? SPACING.sm : SPACING.lg + SPACING.xs,
     },
     stat: isShort ? { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm } : { gap: 2 },
-    largeValue: isNarrow ? { fontSize: 20, lineHeight: 26 } : {},
+    denseRow: { columnGap: SPACING.lg },
+    denseValue: { fontSize: 20, lineHeight: 26 },
   }
 }

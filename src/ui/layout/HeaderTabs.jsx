@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { SIZES, SPACING, useStyles } from '../../styles'
+import { MAX_FIXED_FONT_SCALE, SIZES, SPACING, useStyles } from '../../styles'
 import Touchable from '../controls/Touchable'
 import Text from '../display/Text'
 
@@ -23,6 +23,7 @@ export default function HeaderTabs({ tabs, selectedKey, onSelect }) {
             <Text
               variant="label"
               color={isSelected ? 'onHeader' : 'onHeaderVariant'}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               style={styles.label}
             >
               {label}

@@ -39,7 +39,7 @@ export default function ListRow({
 }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation('ui')
-  const lineCount = useSizeClass().isLargeText ? 3 : 1
+  const { isLargeText } = useSizeClass()
   const valueElement = renderSlot(value, 'figure', 'onSurface')
   const captionElement = renderSlot(caption, 'bodySmall', 'onSurfaceVariant')
   const longPressProps = onLongPress && {
@@ -65,8 +65,8 @@ export default function ListRow({
         <View style={styles.body}>
           <View style={styles.columns}>
             <View style={styles.textColumn}>
-              {renderSlot(title, 'bodyStrong', 'onSurface', lineCount)}
-              {renderSlot(subtitle, 'bodySmall', 'onSurfaceVariant', lineCount)}
+              {renderSlot(title, 'bodyStrong', 'onSurface', isLargeText ? 3 : 2)}
+              {renderSlot(subtitle, 'bodySmall', 'onSurfaceVariant', isLargeText ? 3 : 1)}
             </View>
             {(valueElement || captionElement) && (
               <View style={styles.valueColumn}>

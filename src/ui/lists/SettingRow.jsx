@@ -20,7 +20,7 @@ export default function SettingRow({
   ...rowProps
 }) {
   const styles = useStyles(createStyles)
-  const isStacked = useSizeClass().isCompactWidth
+  const { isCompactWidth: isStacked, isLargeText } = useSizeClass()
   const statusText = [value, badge].filter(Boolean).join(', ')
   const status = statusText !== '' && (
     <View style={isStacked ? styles.stackedStatus : styles.inlineStatus}>
@@ -41,7 +41,7 @@ export default function SettingRow({
       onPress={onPress}
       {...rowProps}
     >
-      {icon && <Icon name={icon} color="primary" />}
+      {icon && !isLargeText && <Icon name={icon} color="primary" />}
       <RowText title={title} description={description}>
         {isStacked && status}
       </RowText>

@@ -20,7 +20,7 @@ export default function Dialog({ isOpen, title, message, actions = [], onClose, 
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" numberOfLines={3}>
             {title}
           </Text>
           {Boolean(message) && <Text color="onSurfaceVariant">{message}</Text>}

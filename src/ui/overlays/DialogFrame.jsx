@@ -22,14 +22,14 @@ export default function DialogFrame({ label, onClose, style, children }) {
   )
 }
 
-function createStyles({ colors, sizeClass: { isNarrow, isShort } }) {
+function createStyles({ colors, sizeClass: { isCompactWidth, isShort, isLargeText } }) {
   return {
     fill: { flex: 1 },
     center: {
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: isNarrow ? SPACING.md : SPACING.xl,
+      paddingHorizontal: isCompactWidth ? SPACING.md : SPACING.xl,
       paddingVertical: isShort ? SPACING.xs : SPACING.lg,
       pointerEvents: 'box-none',
     },
@@ -37,7 +37,7 @@ function createStyles({ colors, sizeClass: { isNarrow, isShort } }) {
       flexShrink: 1,
       overflow: 'hidden',
       width: '100%',
-      maxWidth: SIZES.dialogWidth,
+      maxWidth: isLargeText ? SIZES.readableWidth : SIZES.dialogWidth,
       borderWidth: 1,
       borderRadius: RADIUS.sheet,
       borderColor: colors.outlineVariant,

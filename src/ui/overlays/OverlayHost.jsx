@@ -5,7 +5,7 @@ import { Portal } from 'react-native-paper'
 
 import { useStyles } from '../../styles'
 
-import { useHideToast } from './ToastProvider'
+import { useToastControls } from './ToastProvider'
 
 const OverlayStackContext = createContext(null)
 
@@ -13,11 +13,11 @@ const OverlayStackContext = createContext(null)
 export function useOverlayStack(isOpen) {
   const id = useId()
   const { overlayIds, setOverlayIds } = useContext(OverlayStackContext)
-  const hideToast = useHideToast()
+  const { hideToast } = useToastControls()
 
   useLayoutEffect(() => {
     if (!isOpen) return undefined
-    // An earlier toast would cover the overlay's controls.
+    // An earlier toast would cover part of the overlay.
     hideToast()
     setOverlayIds((ids) => [...ids, id])
     return () => setOverlayIds((ids) => ids.filter((otherId) => otherId !== id))
@@ -31,10 +31,13 @@ export default function OverlayHost({ children }) {
   const styles = useStyles(createStyles)
   const [overlayIds, setOverlayIds] = useState([])
   const stack = useMemo(() => ({ overlayIds, setOverlayIds }), [overlayIds])
+  const { setHasOverlay } = useToastControls()
+  const hasOverlay = overlayIds.length > 0
+  useLayoutEffect(() => setHasOverlay(hasOverlay), [hasOverlay, setHasOverlay])
   return (
     <OverlayStackContext value={stack}>
       <Portal.Host>
-        <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
+        <View aria-hidden={hasOverlay} collapsable={false} style={styles.content}>
           {children}
         </View>
       </Portal.Host>

@@ -28,7 +28,8 @@ const TONES = {
   error: { backgroundColor: 'error', contentColor: 'onError', actionColor: 'onError' },
 }
 
-export default function Toast({ message, tone = 'default', action, onDismiss }) {
+/** `isAtTop` keeps the toast clear of the controls of a dialog or sheet. */
+export default function Toast({ message, tone = 'default', action, isAtTop, onDismiss }) {
   const styles = useStyles(createStyles)
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
@@ -41,10 +42,12 @@ export default function Toast({ message, tone = 'default', action, onDismiss }) 
 
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       pointerEvents="box-none"
       offset={{ opened: insets.bottom + SIZES.tabBar }}
       style={[
         styles.container,
+        isAtTop ? { top: insets.top + SPACING.sm } : styles.bottom,
         { left: insets.left, right: insets.right, marginBottom: insets.bottom },
       ]}
     >
@@ -78,13 +81,11 @@ export default function Toast({ message, tone = 'default', action, onDismiss }) 
 
 function createStyles({ colors, sizeClass: { isShort, isLargeText } }) {
   return {
+    container: { position: 'absolute', alignItems: 'center', paddingHorizontal: SPACING.lg },
     // Above the tab bar and the Fab. In landscape it is beside the Fab.
-    container: {
-      position: 'absolute',
-      bottom: SIZES.tabBar + (isShort ? SPACING.lg : FAB_CLEARANCE),
-      alignItems: isShort ? 'flex-start' : 'center',
-      paddingHorizontal: SPACING.lg,
-    },
+    bottom: isShort
+      ? { bottom: SIZES.tabBar + SPACING.lg, alignItems: 'flex-start' }
+      : { bottom: SIZES.tabBar + FAB_CLEARANCE },
     toast: {
       flexDirection: isLargeText ? 'column' : 'row',
       width: isShort ? '55%' : '100%',

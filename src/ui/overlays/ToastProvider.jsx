@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useEffect, useState } from 'react'
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react'
 import { AccessibilityInfo } from 'react-native'
 
 import uniqueId from 'lodash/uniqueId'
@@ -17,15 +17,16 @@ const MAX_SHORT_MESSAGE_LENGTH = 50
  */
 
 const ToastContext = createContext(null)
-const HideToastContext = createContext(null)
+const ToastControlsContext = createContext(null)
 
 /** @returns {(options: ToastOptions) => void} Replaces the visible toast. Its identity is stable. */
 export function useToast() {
   return useContext(ToastContext)
 }
 
-export function useHideToast() {
-  return useContext(HideToastContext)
+/** `{ hideToast, setHasOverlay }`, for the host of dialogs and sheets. */
+export function useToastControls() {
+  return useContext(ToastControlsContext)
 }
 
 function getTimeoutMs({ message, tone, action }) {
@@ -37,6 +38,8 @@ export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null)
   const showToast = useCallback((options) => setToast({ ...options, id: uniqueId() }), [])
   const hideToast = useCallback(() => setToast(null), [])
+  const [hasOverlay, setHasOverlay] = useState(false)
+  const controls = useMemo(() => ({ hideToast, setHasOverlay }), [hideToast])
 
   useEffect(() => {
     if (!toast) return undefined
@@ -47,8 +50,8 @@ export default function ToastProvider({ children }) {
 
   return (
     <ToastContext value={showToast}>
-      <HideToastContext value={hideToast}>{children}</HideToastContext>
-      {toast && <Toast key={toast.id} {...toast} onDismiss={hideToast} />}
+      <ToastControlsContext value={controls}>{children}</ToastControlsContext>
+      {toast && <Toast key={toast.id} {...toast} isAtTop={hasOverlay} onDismiss={hideToast} />}
     </ToastContext>
   )
 }

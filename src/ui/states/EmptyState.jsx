@@ -57,8 +57,8 @@ export default function EmptyState({
   )
 }
 
-function createStyles({ sizeClass: { isNarrow, isShort, isLargeText } }) {
-  const spacing = isNarrow || isShort ? SPACING.lg : SPACING.xl
+function createStyles({ sizeClass: { isCompactWidth, isShort, isLargeText } }) {
+  const spacing = isCompactWidth || isShort ? SPACING.lg : SPACING.xl
   return {
     content: {
       flexGrow: 1,

@@ -21,11 +21,11 @@ export default function CycleDialog({ battery, onClose }) {
   return (
     <FormDialog
       title={t('adjustCycles.title')}
-      message={t('form.cyclesHint')}
       schema={createCycleFormSchema(battery.flightCount)}
       field={{
         name: 'cycleOffset',
         label: t('form.cycles'),
+        hint: t('form.cyclesHint'),
         inputMode: 'numeric',
         selectTextOnFocus: true,
       }}

@@ -36,6 +36,12 @@ export default function TimelineCard({ timeline }) {
   )
 }
 
-function createStyles() {
-  return { card: { ...GRID_CARD_STYLE, justifyContent: 'space-between', paddingTop: SPACING.sm } }
+function createStyles({ sizeClass }) {
+  return {
+    card: {
+      ...GRID_CARD_STYLE,
+      justifyContent: sizeClass.isLargeText ? 'flex-start' : 'space-between',
+      paddingTop: SPACING.sm,
+    },
+  }
 }

@@ -42,7 +42,12 @@ export default function TimerCard({ timer }) {
         style={styles.summary}
       >
         <View style={[styles.statusDot, timer.running && styles.runningDot]} />
-        <Text variant="bodySmall" color="onSurfaceVariant" style={styles.summaryText}>
+        <Text
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          numberOfLines={2}
+          style={styles.summaryText}
+        >
           {summary}
         </Text>
         <Icon name="chevron-right" color="onSurface" />
@@ -73,6 +78,7 @@ function createStyles({ colors }) {
       alignItems: 'center',
       gap: SPACING.sm,
       minHeight: SIZES.touchTarget,
+      paddingVertical: SPACING.sm,
       marginTop: -SPACING.md,
       marginBottom: -SPACING.sm,
     },

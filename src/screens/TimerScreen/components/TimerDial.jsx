@@ -14,6 +14,8 @@ import TargetRing from './TargetRing'
 
 const INITIAL_DIAMETER = 280
 const MAX_DIAMETER = 440
+// A smaller ring would cross its own text.
+const MIN_RING_DIAMETER = 200
 // Roboto Mono's advance width is 0.6 em.
 const GLYPH_WIDTH_EM = 0.6
 const MAX_CAPTION_FONT_SCALE = 1.3
@@ -29,7 +31,8 @@ export default function TimerDial({ timer }) {
   const { targetDurationSec } = timer
   const hasTarget = targetDurationSec !== null
   const isPastTarget = hasTarget && elapsedSec > targetDurationSec
-  const readoutWidth = diameter * (hasTarget ? 0.8 : 1)
+  const hasRing = hasTarget && diameter >= MIN_RING_DIAMETER
+  const readoutWidth = diameter * (hasRing ? 0.8 : 1)
   const fontSize = Math.floor(readoutWidth / formatDuration(elapsedSec).length / GLYPH_WIDTH_EM)
 
   function updateDiameter({ nativeEvent: { layout } }) {
@@ -45,7 +48,7 @@ export default function TimerDial({ timer }) {
 
   return (
     <View onLayout={updateDiameter} style={styles.container}>
-      {hasTarget && <TargetRing diameter={diameter} fraction={elapsedSec / targetDurationSec} />}
+      {hasRing && <TargetRing diameter={diameter} fraction={elapsedSec / targetDurationSec} />}
       <Text
         variant="bodyStrong"
         color="onHeaderVariant"

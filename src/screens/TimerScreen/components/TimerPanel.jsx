@@ -21,7 +21,7 @@ export default function TimerPanel({ timer, site }) {
   const { t } = useTranslation('timer')
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
-  const { isShort, isLargeText } = useSizeClass()
+  const { isShort, isLargeText, isCompactHeight } = useSizeClass()
   const [isTargetDialogOpen, setIsTargetDialogOpen] = useState(false)
   // popTo returns to the form that opened the timer, or else replaces this screen with a new form.
   const buttons = useTimerButtons(timer, (params) =>
@@ -46,7 +46,7 @@ export default function TimerPanel({ timer, site }) {
         variant="headline"
         color="onHeader"
         role="heading"
-        numberOfLines={2}
+        numberOfLines={isCompactHeight ? 1 : 2}
         style={styles.centeredText}
       >
         {timer.aircraftName ?? t('title')}
@@ -102,6 +102,12 @@ function createStyles({ sizeClass }) {
     identity: { alignItems: 'center', gap: SPACING.xs },
     centeredText: { textAlign: 'center' },
     controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-    control: { flexGrow: 1, minWidth: '45%', paddingHorizontal: SPACING.sm },
+    control: {
+      flexGrow: 1,
+      minWidth: '45%',
+      paddingHorizontal: SPACING.sm,
+      // Large text stacks the buttons.
+      ...(sizeClass.isLargeText && { minHeight: 64 }),
+    },
   }
 }

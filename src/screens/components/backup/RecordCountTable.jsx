@@ -49,7 +49,7 @@ export default function RecordCountTable({ columns }) {
   )
 }
 
-function createStyles({ colors, sizeClass: { isLargeText } }) {
+function createStyles({ colors, sizeClass: { isLargeText, isWide } }) {
   return {
     row: {
       flexDirection: 'row',
@@ -60,7 +60,7 @@ function createStyles({ colors, sizeClass: { isLargeText } }) {
       paddingVertical: SPACING.sm,
     },
     divider: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
-    name: isLargeText ? { width: '100%' } : { flex: 1.4 },
+    name: isLargeText && !isWide ? { width: '100%' } : { flex: 1.4 },
     cell: { flex: 1, textAlign: 'right' },
   }
 }

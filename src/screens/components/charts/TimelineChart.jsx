@@ -21,6 +21,7 @@ export const METRIC_NAMES = Object.keys(METRICS)
 const AXIS_HEIGHT = 24
 const LABEL_HEIGHT = 16
 const LABEL_BOX_WIDTH = 56
+const MIN_LABEL_GAP = 2
 // The width of a digit in the `caption` variant. The labels do not scale, so that they fit.
 const CHARACTER_WIDTH = 6.75
 // BarChart clips its content, and the first label can be wider than its bar.
@@ -45,7 +46,7 @@ export default function TimelineChart({ timeline: { unit, buckets }, metric, hei
   const barWidth = Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH)
   const barGap = slotWidth - barWidth
   const valueWidth = formatNumber(maxValue).length * CHARACTER_WIDTH
-  const isValueRotated = valueWidth > slotWidth
+  const isValueRotated = valueWidth + MIN_LABEL_GAP > slotWidth
   const valueHeight = (isValueRotated ? valueWidth : LABEL_HEIGHT) + SPACING.xs
 
   function getAxisLabel({ id }, index) {

@@ -26,7 +26,7 @@ export default function BatteryChips({
   excludedId,
   onToggle,
 }) {
-  const { isNarrow, isWide, isCompactHeight } = useSizeClass()
+  const { isSplitView, isNarrow, isCompactHeight } = useSizeClass()
   const { t } = useTranslation('batteries')
   const today = useSelector(selectToday)
   const { skip } = useSkipWhenUnfocused()
@@ -53,7 +53,7 @@ export default function BatteryChips({
   return (
     <>
       {/* The key scrolls the row back to its start, where a picked battery appears. */}
-      <ChipRow key={otherIds.join()} wrap={isWide || !(isNarrow || isCompactHeight)}>
+      <ChipRow key={otherIds.join()} wrap={isSplitView || !(isNarrow || isCompactHeight)}>
         {[...others, ...suggested].map((battery) => (
           <Chip
             key={battery.id}

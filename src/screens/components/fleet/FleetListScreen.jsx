@@ -47,26 +47,31 @@ export default function FleetListScreen({ kind, sortOrders, rowComponent }) {
     setSearchQuery(nextQuery)
   }
 
-  function renderHeader({ state, navigation }) {
+  // Not the `tabBar`, whose container would clip the header at the side insets.
+  function renderLayout({ state, navigation, children }) {
     return (
-      <FleetListHeader
-        kind={kind}
-        isLoaded={query.data !== undefined}
-        hasRecords={records.length > 0}
-        recordsByTab={recordsByTab}
-        tabName={TAB_NAMES[state.index]}
-        onSelectTab={(tabName) => navigation.navigate(tabName)}
-        selection={selection}
-        search={{ value: searchQuery, onChange: changeSearchQuery }}
-        sort={{ orders: sortOrders, value: sortOrder, onChange: setSortOrder }}
-      />
+      <>
+        <FleetListHeader
+          kind={kind}
+          isLoaded={query.data !== undefined}
+          hasRecords={records.length > 0}
+          recordsByTab={recordsByTab}
+          tabName={TAB_NAMES[state.index]}
+          onSelectTab={(tabName) => navigation.navigate(tabName)}
+          selection={selection}
+          search={{ value: searchQuery, onChange: changeSearchQuery }}
+          sort={{ orders: sortOrders, value: sortOrder, onChange: setSortOrder }}
+        />
+        {children}
+      </>
     )
   }
 
   return (
     <Screen>
       <Tabs.Navigator
-        tabBar={renderHeader}
+        layout={renderLayout}
+        tabBar={() => null}
         backBehavior="none"
         screenOptions={{ lazy: true, swipeEnabled: !selection.isActive }}
         screenListeners={{ blur: selection.clear }}

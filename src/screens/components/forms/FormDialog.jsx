@@ -9,15 +9,7 @@ import { useSchemaForm } from './useSchemaForm'
  * A dialog that edits one value, open while it is mounted. `field` holds `FormField` props, and a
  * truthy result of `onSubmit` closes the dialog.
  */
-export default function FormDialog({
-  title,
-  message,
-  schema,
-  field,
-  defaultValue,
-  onSubmit,
-  onClose,
-}) {
+export default function FormDialog({ title, schema, field, defaultValue, onSubmit, onClose }) {
   const { t } = useTranslation()
   const form = useSchemaForm(schema, { [field.name]: defaultValue })
   const submitForm = form.handleSubmit(async (values) => {
@@ -28,7 +20,6 @@ export default function FormDialog({
     <Dialog
       isOpen
       title={title}
-      message={message}
       onClose={onClose}
       actions={[
         { label: t('ui:cancel'), onPress: onClose },

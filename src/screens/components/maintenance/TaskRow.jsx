@@ -37,7 +37,7 @@ function TaskRow({ task, isSingleAircraft = false, canComplete = true, ...rowPro
           <Text
             variant="bodySmall"
             color="onSurfaceVariant"
-            numberOfLines={1}
+            numberOfLines={isCompactWidth ? 2 : 1}
             style={styles.detail}
           >
             {isCompactWidth ? detail : `${detail} ·`}
