@@ -11,6 +11,10 @@ export const FREE_ACTIVE_LIMIT = { aircraft: 3, batteries: 6 }
 const NUMBERED_LABEL_PATTERN = /^(.*?)\s*#(\d{1,4})$/
 const MAX_NUMBER_SUFFIX_LENGTH = ' #10000'.length
 
+export function hasStartingTotals(aircraft) {
+  return aircraft.startingFlightCount > 0 || aircraft.startingDurationSec > 0
+}
+
 /** How many more records of a kind can become active. */
 export function countAvailableSlots({ kind, activeCount, isPremium }) {
   return isPremium ? Infinity : Math.max(0, FREE_ACTIVE_LIMIT[kind] - activeCount)

@@ -2,6 +2,7 @@ import orderBy from 'lodash/orderBy'
 import partition from 'lodash/partition'
 import sumBy from 'lodash/sumBy'
 
+import { hasStartingTotals } from './fleet'
 import { getExactKey, isDuplicateById, listDuplicatesByContent } from './importIdentity'
 
 /**
@@ -87,7 +88,7 @@ export function planImport(review, choices = DEFAULT_IMPORT_CHOICES) {
     newAircraft: archiveBeyondLimit(listDrafts(flightsByAircraft), review.slotCounts.aircraft),
     newBatteries: archiveBeyondLimit(listDrafts(flightsByBattery), review.slotCounts.batteries),
     reductions: [...flightsByAircraft]
-      .filter(([aircraft]) => aircraft.startingFlightCount > 0 || aircraft.startingDurationSec > 0)
+      .filter(([aircraft]) => hasStartingTotals(aircraft))
       .map(([aircraft, flights]) => planReduction(aircraft, flights, choices)),
   }
 }

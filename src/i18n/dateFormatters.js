@@ -89,10 +89,6 @@ export function createDateFormatters({ t, language, countryCode, uses24HourClock
     formatTime,
     firstDayOfWeek: getFirstDayOfWeek(countryCode),
     // Indexed as in `Date.prototype.getDay`: Sunday is 0.
-    weekdayNames: {
-      narrow: localeData.weekdays().map((name) => name[0].toUpperCase()),
-      short: localeData.weekdaysShort(),
-      long: localeData.weekdays(),
-    },
+    weekdayNames: localeData.weekdays(),
   }
 }

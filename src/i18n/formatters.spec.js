@@ -111,7 +111,7 @@ describe('week', () => {
   ])('starts in %s on %s', (countryCode, expected) => {
     const { firstDayOfWeek, weekdayNames } = buildFormatters('en', { countryCode })
 
-    expect(weekdayNames.long[firstDayOfWeek]).toBe(expected)
+    expect(weekdayNames[firstDayOfWeek]).toBe(expected)
   })
 })
 

@@ -33,6 +33,7 @@ export { default as ScrollBody } from './layout/ScrollBody'
 
 export { default as DetailRow } from './lists/DetailRow'
 export { default as ListRow } from './lists/ListRow'
+export { default as RowContainer } from './lists/RowContainer'
 export { default as SectionHeader } from './lists/SectionHeader'
 export { default as SettingRow } from './lists/SettingRow'
 export { default as SwitchRow } from './lists/SwitchRow'

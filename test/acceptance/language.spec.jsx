@@ -32,6 +32,10 @@ describe('Language', () => {
       'Offene Aufgaben',
       'Flüge',
     ])
-    expect(listHtmlTexts(text, 'h3')).toEqual(['Flüge pro Monat', 'Flugkalender'])
+    expect(listHtmlTexts(text, 'h3')).toEqual([
+      'Flüge pro Monat',
+      'Minuten pro Monat',
+      'Flugkalender',
+    ])
   })
 })

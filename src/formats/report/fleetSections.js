@@ -1,14 +1,11 @@
 import { formatDuration } from '../../domain/duration'
+import { hasStartingTotals } from '../../domain/fleet'
 import { getAverageDurationSec } from '../../domain/flights'
 import { joinDetails } from '../../utils/text'
 
 import { renderDetail, renderNameCell, renderNote, renderSection, renderTable } from './elements'
 
 const NO_VALUE = '–'
-
-export function hasStartingTotals(aircraft) {
-  return aircraft.startingFlightCount > 0 || aircraft.startingDurationSec > 0
-}
 
 export function renderAircraftSection({ aircraft, isSingleAircraft }, { t, formatters }) {
   const createTotalsColumn = (titleKey, getTotals) => ({

@@ -1,5 +1,4 @@
-import sumBy from 'lodash/sumBy'
-
+import { sumCostCents } from '../../domain/cost'
 import { getTaskGroup } from '../../domain/maintenance'
 
 import {
@@ -34,7 +33,7 @@ export function renderRepairSection(report, { t, formatters: { formatCost, forma
         title: t('report:columns.cost'),
         kind: 'figure',
         renderCell: ({ costCents }) => costCents !== null && formatCost(costCents, currencyCode),
-        total: formatCost(sumBy(repairs, 'costCents'), currencyCode),
+        total: formatCost(sumCostCents(repairs), currencyCode),
       },
     ]),
   )

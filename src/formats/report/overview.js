@@ -1,9 +1,9 @@
 import { formatDuration } from '../../domain/duration'
+import { hasStartingTotals } from '../../domain/fleet'
 import { getAverageDurationSec } from '../../domain/flights'
 import { joinDetails } from '../../utils/text'
 
 import { renderNote } from './elements'
-import { hasStartingTotals } from './fleetSections'
 import { renderHtml } from './html'
 
 export function getTitle({ isSingleAircraft, aircraft }, { t }) {

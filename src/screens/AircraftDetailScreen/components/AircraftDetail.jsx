@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { formatDuration } from '../../../domain/duration'
+import { hasStartingTotals } from '../../../domain/fleet'
 import { getAverageDurationSec } from '../../../domain/flights'
 import { useFormatters } from '../../../i18n'
 import { DetailRow, Fab, Screen } from '../../../ui'
@@ -32,7 +33,6 @@ export default function AircraftDetail({ aircraft }) {
     startingDurationSec,
     targetDurationSec,
   } = aircraft
-  const hasStartingTotals = startingFlightCount > 0 || startingDurationSec > 0
   // The starting count and time are often rough or incomplete, so the average leaves them out.
   const loggedTotals = {
     flightCount: flightCount - startingFlightCount,
@@ -40,7 +40,9 @@ export default function AircraftDetail({ aircraft }) {
   }
   const firstFlight =
     firstFlownDate &&
-    t(hasStartingTotals ? 'loggedSince' : 'firstFlown', { date: formatDate(firstFlownDate) })
+    t(hasStartingTotals(aircraft) ? 'loggedSince' : 'firstFlown', {
+      date: formatDate(firstFlownDate),
+    })
   const viewPhotoAction = {
     icon: 'image-outline',
     label: t('viewPhoto'),
@@ -85,7 +87,7 @@ export default function AircraftDetail({ aircraft }) {
             spokenValue={formatSpokenDuration(targetDurationSec)}
           />
         )}
-        {hasStartingTotals && (
+        {hasStartingTotals(aircraft) && (
           <DetailRow
             icon="book-clock-outline"
             label={t('startingTotals.title')}

@@ -3,13 +3,11 @@ import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useListSuggestedBatteriesQuery } from '../../../store/fleet'
-import { SPACING, useStyles } from '../../../styles'
 import { Button, Field } from '../../../ui'
 import BatteryChips from '../../components/fleet/BatteryChips'
 
 /** The battery, and on request the second battery of a pair. */
 export default function BatteryFields({ retainedIds }) {
-  const styles = useStyles(createStyles)
   const { t } = useTranslation('flights')
   const aircraftId = useWatch({ name: 'aircraftId' })
   const { field: first } = useController({ name: 'batteryId' })
@@ -34,17 +32,17 @@ export default function BatteryFields({ retainedIds }) {
           retainedIds={retainedIds}
           excludedId={second.value}
           onToggle={toggleFirst}
-        />
-        {first.value !== null && !isSecondVisible && (
-          <Button
-            variant="text"
-            size="small"
-            icon="plus"
-            label={t('fields.secondBattery')}
-            onPress={() => setIsSecondRequested(true)}
-            style={styles.secondBatteryButton}
-          />
-        )}
+        >
+          {first.value !== null && !isSecondVisible && (
+            <Button
+              variant="text"
+              size="small"
+              icon="plus"
+              label={t('fields.secondBattery')}
+              onPress={() => setIsSecondRequested(true)}
+            />
+          )}
+        </BatteryChips>
       </Field>
       {isSecondVisible && (
         <Field label={t('fields.secondBattery')}>
@@ -59,15 +57,4 @@ export default function BatteryFields({ retainedIds }) {
       )}
     </>
   )
-}
-
-function createStyles() {
-  return {
-    secondBatteryButton: {
-      alignSelf: 'flex-start',
-      marginLeft: -SPACING.md,
-      marginTop: -SPACING.xs,
-      marginBottom: -SPACING.md,
-    },
-  }
 }

@@ -6,8 +6,8 @@ import { joinBatteryLabels } from '../../../domain/flights'
 import { getEntryRecords, getUncheckedReason } from '../../../domain/importPlan'
 import { getLocalDate, getLocalTime } from '../../../domain/time'
 import { useFormatters } from '../../../i18n'
-import { SIZES, SPACING, useStyles } from '../../../styles'
-import { Icon, Text, Touchable } from '../../../ui'
+import { SPACING, useStyles } from '../../../styles'
+import { Icon, RowContainer, Text } from '../../../ui'
 import { joinDetails, joinSpokenParts } from '../../../utils/text'
 
 /** A flight as it will be saved. The whole row is its checkbox. */
@@ -26,13 +26,12 @@ export default function ImportFlightRow({ entry, mapping, isChecked, onChange })
   const reason = uncheckedReason && t(`reasons.${uncheckedReason}`)
 
   return (
-    <Touchable
+    <RowContainer
       role="checkbox"
       aria-checked={isChecked}
       label={joinSpokenParts(aircraft.name, formatSpokenDuration(durationSec), details, reason)}
       accessibilityHint={texts}
       onPress={() => onChange(!isChecked)}
-      style={styles.row}
     >
       <Icon
         name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -59,23 +58,12 @@ export default function ImportFlightRow({ entry, mapping, isChecked, onChange })
           </Text>
         )}
       </View>
-    </Touchable>
+    </RowContainer>
   )
 }
 
-function createStyles({ colors }) {
+function createStyles() {
   return {
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.lg,
-      minHeight: SIZES.row,
-      paddingHorizontal: SPACING.lg,
-      paddingVertical: SPACING.md,
-      borderBottomWidth: 1,
-      borderBottomColor: colors.outlineVariant,
-      backgroundColor: colors.surface,
-    },
     fill: { flex: 1 },
     titleLine: { flexDirection: 'row', gap: SPACING.sm },
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { getDraftId } from '../../../domain/importPlan'
+import { useSizeClass } from '../../../styles'
 import { Avatar, Icon, ListRow, Text } from '../../../ui'
 import { joinDetails, joinSpokenParts } from '../../../utils/text'
 import { FLEET_KINDS } from '../../components/fleet/fleetKinds'
@@ -8,6 +9,7 @@ import { FLEET_KINDS } from '../../components/fleet/fleetKinds'
 /** An aircraft name or battery label of the files, and the record that it maps to. */
 export default function MappingRow({ kind, name, mapping, onPress }) {
   const { t } = useTranslation('import')
+  const { isLargeText } = useSizeClass()
   const { getName, renderAvatar } = FLEET_KINDS[kind]
   const record = (kind === 'aircraft' ? mapping.aircraftByKey : mapping.batteryByKey).get(name.key)
 
@@ -29,7 +31,7 @@ export default function MappingRow({ kind, name, mapping, onPress }) {
           {joinDetails(...details)}
         </Text>
       }
-      value={<Icon name="chevron-right" />}
+      value={!isLargeText && <Icon name="chevron-right" />}
       onPress={onPress}
     />
   )

@@ -39,7 +39,7 @@ export default function ReviewList({ session, onEditColumns, onEditMapping }) {
           detail={name !== 'options' && formatNumber(items.length)}
           action={expandedNames.includes(name) && collapseAction}
         />
-        {note && <SectionNote>{note}</SectionNote>}
+        {Boolean(note) && <SectionNote>{note}</SectionNote>}
         {warning && (
           <Banner tone="warning" icon="archive-outline" message={warning} style={styles.warning} />
         )}

@@ -39,7 +39,7 @@ function listHighlights(insights, t, formatters) {
     {
       icon: 'calendar-heart',
       title: t('highlights.busiestWeekday'),
-      value: upperFirst(weekdayNames.long[busiestWeekday.id]),
+      value: upperFirst(weekdayNames[busiestWeekday.id]),
       detail: t('highlights.flightShare', {
         percentage: Math.round((100 * busiestWeekday.flightCount) / totals.flightCount),
       }),

@@ -1,12 +1,10 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useListFleetQuery } from '../../../store/fleet'
 import { AircraftSilhouette, Chip, ChipRow, Field } from '../../../ui'
 import QueryErrorBanner from '../QueryErrorBanner'
 
-import FleetPicker from './FleetPicker'
-import { useAddFleetRecord } from './useAddFleetRecord'
+import MoreChip from './MoreChip'
 
 const MAX_CHIP_COUNT = 5
 
@@ -17,8 +15,6 @@ const MAX_CHIP_COUNT = 5
 export default function AircraftField({ value, onChange, error, retainedId }) {
   const { t } = useTranslation('aircraft')
   const { data: allAircraft = [], isError, refetch } = useListFleetQuery('aircraft')
-  const addAircraft = useAddFleetRecord('aircraft')
-  const [isPickerOpen, setIsPickerOpen] = useState(false)
 
   if (isError) {
     return (
@@ -55,20 +51,8 @@ export default function AircraftField({ value, onChange, error, retainedId }) {
             onPress={() => onChange(id)}
           />
         ))}
-        <Chip
-          label={t('common:more')}
-          spokenLabel={t('more')}
-          onPress={() => setIsPickerOpen(true)}
-        />
+        <MoreChip kind="aircraft" value={value} onSelect={onChange} />
       </ChipRow>
-      <FleetPicker
-        kind="aircraft"
-        isOpen={isPickerOpen}
-        value={value}
-        action={{ icon: 'plus', label: t('add'), onPress: addAircraft }}
-        onSelect={onChange}
-        onClose={() => setIsPickerOpen(false)}
-      />
     </Field>
   )
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import sortBy from 'lodash/sortBy'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
@@ -10,14 +9,14 @@ import { Chip, ChipRow } from '../../../ui'
 import { getNaturalSortKey } from '../../../utils/text'
 import { useSkipWhenUnfocused } from '../../hooks/useSkipWhenUnfocused'
 
-import FleetPicker from './FleetPicker'
+import MoreChip from './MoreChip'
 import { useAddFleetRecord } from './useAddFleetRecord'
 
 const MAX_CHIP_COUNT = 6
 
 /**
  * Chips for the `suggestions` of an aircraft, those not yet flown today first, and a picker for all
- * other batteries. `retainedIds` stay available even if they are archived.
+ * other batteries. `retainedIds` stay available even if they are archived. `children` end the row.
  */
 export default function BatteryChips({
   suggestions,
@@ -25,13 +24,13 @@ export default function BatteryChips({
   retainedIds = [],
   excludedId,
   onToggle,
+  children,
 }) {
   const { isSplitView, isNarrow, isCompactHeight } = useSizeClass()
   const { t } = useTranslation('batteries')
   const today = useSelector(selectToday)
   const { skip } = useSkipWhenUnfocused()
   const addBattery = useAddFleetRecord('batteries')
-  const [isPickerOpen, setIsPickerOpen] = useState(false)
 
   const isFlownToday = (battery) => battery.lastFlownDate === today
   const suggested = sortBy(suggestions, [
@@ -51,37 +50,28 @@ export default function BatteryChips({
   const hasNoActiveBatteries = suggestions?.length === 0
 
   return (
-    <>
-      {/* The key scrolls the row back to its start, where a picked battery appears. */}
-      <ChipRow key={otherIds.join()} wrap={isSplitView || !(isNarrow || isCompactHeight)}>
-        {[...others, ...suggested].map((battery) => (
-          <Chip
-            key={battery.id}
-            label={battery.label}
-            isSelected={selectedIds.includes(battery.id)}
-            isMarked={isFlownToday(battery)}
-            onPress={() => onToggle(battery.id)}
-          />
-        ))}
-        {hasNoActiveBatteries ? (
-          <Chip icon="plus" label={t('add')} onPress={addBattery} />
-        ) : (
-          <Chip
-            label={t('common:more')}
-            spokenLabel={t('more')}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        )}
-      </ChipRow>
-      <FleetPicker
-        kind="batteries"
-        isOpen={isPickerOpen}
-        isOffered={(battery) => !battery.archived && battery.id !== excludedId}
-        value={selectedIds[0]}
-        action={{ icon: 'plus', label: t('add'), onPress: addBattery }}
-        onSelect={(id) => !selectedIds.includes(id) && onToggle(id)}
-        onClose={() => setIsPickerOpen(false)}
-      />
-    </>
+    // The key scrolls the row back to its start, where a picked battery appears.
+    <ChipRow key={otherIds.join()} wrap={isSplitView || !(isNarrow || isCompactHeight)}>
+      {[...others, ...suggested].map((battery) => (
+        <Chip
+          key={battery.id}
+          label={battery.label}
+          isSelected={selectedIds.includes(battery.id)}
+          isMarked={isFlownToday(battery)}
+          onPress={() => onToggle(battery.id)}
+        />
+      ))}
+      {hasNoActiveBatteries ? (
+        <Chip icon="plus" label={t('add')} onPress={addBattery} />
+      ) : (
+        <MoreChip
+          kind="batteries"
+          isOffered={(battery) => !battery.archived && battery.id !== excludedId}
+          value={selectedIds[0]}
+          onSelect={(id) => !selectedIds.includes(id) && onToggle(id)}
+        />
+      )}
+      {children}
+    </ChipRow>
   )
 }
