@@ -9,7 +9,8 @@ const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'foreign_keys = ON',
-  // Large sorts and the journal of a bulk insert would otherwise spill to temporary files.
+  // Large sorts and the journal of a bulk insert would otherwise need temporary files, for which
+  // Android 12 and earlier give SQLite no directory.
   'temp_store = MEMORY',
 ]
 

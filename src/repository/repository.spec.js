@@ -47,6 +47,13 @@ describe('opening the database', () => {
     await expect(repository.open()).resolves.toEqual({ isNewDatabase: true })
   })
 
+  it('keeps temporary storage in memory', async () => {
+    const { services } = await createDevice()
+    const connection = await services.database.open()
+
+    expect(await connection.execute('PRAGMA temp_store')).toEqual({ rows: [{ temp_store: 2 }] })
+  })
+
   it('enforces foreign keys', async () => {
     const { repository } = await createDevice()
 

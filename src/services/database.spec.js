@@ -19,15 +19,6 @@ it('runs statements on the database in the prepared directory', async () => {
   expect(open).toHaveBeenCalledWith({ name: 'logbook.sqlite', location: '/Library/logbook' })
 })
 
-it('keeps temporary storage in memory', async () => {
-  const execute = jest.fn().mockResolvedValue({ rows: [] })
-  open.mockReturnValue({ execute })
-
-  await database.open()
-
-  expect(execute).toHaveBeenCalledWith('PRAGMA temp_store = MEMORY')
-})
-
 it('turns the exception of the synchronous open into a rejection', async () => {
   open.mockImplementation(() => {
     throw new Error('unable to open database file')

@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SPACING } from '../../styles'
 import { FAB_CLEARANCE } from '../../ui'
 
+// FlashList's default on phones. Stating it makes the preview render the same number of rows.
+const DRAW_DISTANCE = 250
+
 const getItemId = (item) => item.id
 
 /**
@@ -20,6 +23,7 @@ export default function RecordList({ hasFab = false, keepsVisibleRows = false, .
   return (
     <FlashList
       keyExtractor={getItemId}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: !isAnchored, autoscrollToTopThreshold: 0 }}

@@ -1,4 +1,5 @@
 import { memo } from 'react'
+import isEqual from 'lodash/isEqual'
 
 import { formatDuration } from '../../../domain/duration'
 import { joinBatteryLabels } from '../../../domain/flights'
@@ -54,4 +55,5 @@ function FlightRow({ flight, layout, today, searchQuery, ...rowProps }) {
   )
 }
 
-export default memo(FlightRow)
+// Compared by value: after a new flight, a refetch returns a new object for every row.
+export default memo(FlightRow, isEqual)

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -5,12 +6,7 @@ import { decodeIssue } from '../../../domain/validation'
 import { TextField } from '../../../ui'
 
 /** Connects a component that takes `value`, `onChange` and `error` to the form's field `name`. */
-export default function FormField({
-  name,
-  control,
-  component: Component = TextField,
-  ...fieldProps
-}) {
+function FormField({ name, control, component: Component = TextField, ...fieldProps }) {
   const { t } = useTranslation('errors')
   const { field, fieldState } = useController({ name, control })
   const issue = fieldState.error && decodeIssue(fieldState.error.message)
@@ -24,3 +20,6 @@ export default function FormField({
     />
   )
 }
+
+// Saving renders the whole form several times.
+export default memo(FormField)
