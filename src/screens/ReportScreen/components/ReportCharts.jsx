@@ -10,6 +10,9 @@ import HeatMap from '../../components/charts/HeatMap'
 import Ranking from '../../components/charts/Ranking'
 import TimelineChart, { METRIC_NAMES } from '../../components/charts/TimelineChart'
 
+// The report scales every chart to one column, which would shrink the text of a wider capture.
+const MAX_CAPTURE_WIDTH = 360
+
 // Both timelines together are about as tall as the heat map, which is printed beside them.
 const TIMELINE_HEIGHT = 130
 
@@ -72,5 +75,12 @@ export default function ReportCharts({ insights, ref }) {
 }
 
 function createStyles() {
-  return { captureArea: { backgroundColor: PALETTES.light.surface } }
+  return {
+    captureArea: {
+      width: '100%',
+      maxWidth: MAX_CAPTURE_WIDTH,
+      alignSelf: 'center',
+      backgroundColor: PALETTES.light.surface,
+    },
+  }
 }
