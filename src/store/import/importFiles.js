@@ -16,13 +16,13 @@ export async function readImportFiles({ services }, { documents, onProgress }) {
 
   const files = []
   let totalByteCount = 0
-  for (const document of documents) {
+  for (const pickedDocument of documents) {
     const { bytes = new Uint8Array(0), refusalCause } = await readDocument(
       services,
-      document,
+      pickedDocument,
       totalByteCount,
     )
-    files.push({ name: document.name, bytes, refusalCause })
+    files.push({ name: pickedDocument.name, bytes, refusalCause })
     totalByteCount += bytes.length
     onProgress?.(files.length / documents.length)
   }
@@ -40,11 +40,11 @@ function assertTotalSize(totalByteCount) {
   throw new AppError('selectionTooLarge', message)
 }
 
-async function readDocument({ documentPicker, files }, document, previousByteCount) {
+async function readDocument({ documentPicker, files }, pickedDocument, previousByteCount) {
   // The size of the copy is checked too, because a picker can report no size or a wrong one.
   async function readCopy(directory) {
     const path = `${directory}/document`
-    await documentPicker.copyDocument(document, path)
+    await documentPicker.copyDocument(pickedDocument, path)
     const [{ byteCount }] = await files.listDirectory(directory)
     const refusal = getSizeRefusal(byteCount)
     if (refusal) return refusal
@@ -53,7 +53,9 @@ async function readDocument({ documentPicker, files }, document, previousByteCou
   }
 
   try {
-    return getSizeRefusal(document.byteCount) ?? (await runInTemporaryDirectory(files, readCopy))
+    return (
+      getSizeRefusal(pickedDocument.byteCount) ?? (await runInTemporaryDirectory(files, readCopy))
+    )
   } catch (error) {
     if (error instanceof AppError) throw error
     return { refusalCause: 'unreadableFile' }

@@ -13,6 +13,6 @@ const DESCENDING_SORT_KEYS = {
 
 /** Highest or latest first. Ties, and the order `name`, follow the names in natural order. */
 export function sortFleet(records, sortOrder, getName) {
-  const getNameKey = (record) => getNaturalSortKey(getName(record))
-  return orderBy(records, [DESCENDING_SORT_KEYS[sortOrder], getNameKey], ['desc', 'asc'])
+  const getNameSortKey = (record) => getNaturalSortKey(getName(record))
+  return orderBy(records, [DESCENDING_SORT_KEYS[sortOrder], getNameSortKey], ['desc', 'asc'])
 }

@@ -10,11 +10,11 @@ import { FLEET_KINDS } from './fleetKinds'
 export function useAddFleetRecord(kind) {
   const navigation = useNavigation()
   const requirePremium = useRequirePremium()
-  const countAvailableSlots = useBoundUseCase(getAvailableSlotCount)
+  const readAvailableSlotCount = useBoundUseCase(getAvailableSlotCount)
 
   return async function addRecord() {
     // If the count fails, the form opens anyway: saving enforces the limit too.
-    const isAtLimit = (await countAvailableSlots(kind).catch(() => null)) === 0
+    const isAtLimit = (await readAvailableSlotCount(kind).catch(() => null)) === 0
     if (!isAtLimit || (await requirePremium(kind)))
       navigation.navigate(FLEET_KINDS[kind].formScreen)
   }
