@@ -1,3 +1,5 @@
+import { truncateText } from '../utils/text'
+
 import { MAX_TEXT_LENGTH } from './schemas'
 
 /**
@@ -23,11 +25,7 @@ export function countAvailableSlots({ kind, activeCount, isPremium }) {
 function splitNumberedLabel(label) {
   const [, prefix, number] = NUMBERED_LABEL_PATTERN.exec(label) ?? [label, label, '1']
   const maxPrefixLength = MAX_TEXT_LENGTH.batteryLabel - MAX_NUMBER_SUFFIX_LENGTH
-  return {
-    // The pattern removes the half of a surrogate pair that slice() can leave.
-    prefix: prefix.slice(0, maxPrefixLength).replace(/[\s\ud800-\udbff]+$/, ''),
-    number: Number(number),
-  }
+  return { prefix: truncateText(prefix, maxPrefixLength), number: Number(number) }
 }
 
 /** Labels for copies of a battery. They continue after the highest number in use: "4S #2", "4S #3". */

@@ -3,6 +3,7 @@ import moment from 'moment'
 import 'moment/locale/de'
 import 'moment/locale/fr'
 
+import { getYear } from '../domain/dateRanges'
 import { countDaysBetween, getToday, getUtcMidnightMs } from '../domain/time'
 
 import { getDatePatterns, getFirstDayOfWeek } from './calendarConventions'
@@ -18,10 +19,6 @@ const DAY_NAMES_BY_OFFSET = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' }
 // UTC has no daylight saving transition that could move a calendar date.
 function toMoment(date) {
   return moment.utc(getUtcMidnightMs(date))
-}
-
-function isSameYear(firstDate, secondDate) {
-  return firstDate.slice(0, 4) === secondDate.slice(0, 4)
 }
 
 /** The distance between two calendar dates, in the largest unit that fits at least once. */
@@ -46,7 +43,7 @@ export function createDateFormatters({ t, language, countryCode, uses24HourClock
 
   /** @param {'full' | 'long' | 'medium' | 'dayHeading' | 'short' | 'numeric'} style */
   function formatDate(date, style = 'long', today = getToday()) {
-    const needsYear = style in STYLES_WITH_YEAR && !isSameYear(date, today)
+    const needsYear = style in STYLES_WITH_YEAR && getYear(date) !== getYear(today)
     return applyPattern(date, datePatterns[needsYear ? STYLES_WITH_YEAR[style] : style])
   }
 

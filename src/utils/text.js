@@ -50,6 +50,14 @@ export function getNaturalSortKey(text) {
   return foldText(text).replace(/\d+/g, (digits) => digits.padStart(NUMBER_SORT_WIDTH, '0'))
 }
 
+/** Keeps at most `maxLength` code units, without half a surrogate pair or trailing white space. */
+export function truncateText(text, maxLength) {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd()
+}
+
 /** Joins the non-empty parts of a subtitle: "4S #2 · North Field". */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ')

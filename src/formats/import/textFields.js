@@ -3,7 +3,7 @@ import * as v from 'valibot'
 import { BATTERY_LABEL_SEPARATOR } from '../../domain/flights'
 import { AIRCRAFT_TYPES, MAX_TEXT_LENGTH } from '../../domain/schemas'
 import { idSchema } from '../../domain/validation'
-import { foldText } from '../../utils/text'
+import { foldText, truncateText } from '../../utils/text'
 
 const TYPE_PATTERNS = {
   airplane: /^((air|aero)?plane|fixed.wing|jet|avion|(motor)?flugzeug|flache|flachenmodell)$/,
@@ -38,11 +38,7 @@ export function createFlight(values, source, errors) {
     const maxLength = MAX_TEXT_LENGTH[field]
     if (text.length <= maxLength) return text
     errors.push({ ...source, line, cause: 'textTooLong', value: text, field, maxLength })
-    // The limit can fall inside a surrogate pair.
-    return text
-      .slice(0, maxLength)
-      .replace(/[\ud800-\udbff]$/, '')
-      .trimEnd()
+    return truncateText(text, maxLength)
   }
 
   return {

@@ -1,4 +1,3 @@
-import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { formatDuration } from '../../../domain/duration'
@@ -7,6 +6,7 @@ import { useDeleteFlightsMutation, useRepeatFlightMutation } from '../../../stor
 import { Button, useToast } from '../../../ui'
 import { createId } from '../../../utils/createId'
 import { useFlightSavedToast } from '../../components/flights/useFlightSavedToast'
+import { useExclusiveRunner } from '../../hooks/useExclusiveRunner'
 import { useWrite } from '../../hooks/useWrite'
 
 const DOUBLE_TAP_WINDOW_MS = 600
@@ -19,16 +19,13 @@ export default function RepeatButton({ references, durationSec, onSaved, style }
   const runWrite = useWrite()
   const [repeatFlight] = useRepeatFlightMutation()
   const [deleteFlights] = useDeleteFlightsMutation()
-  // A ref, because the second press of a double tap can precede the next render.
-  const isLockedRef = useRef(false)
+  const runExclusively = useExclusiveRunner()
 
   async function undoRepeat(id) {
     if (await runWrite(deleteFlights, { ids: [id] })) showToast({ message: t('repeat.undone') })
   }
 
   async function saveRepeat() {
-    if (isLockedRef.current) return
-    isLockedRef.current = true
     const id = createId()
     const result = await runWrite(repeatFlight, { ...references, id, durationSec })
     if (result) {
@@ -39,7 +36,6 @@ export default function RepeatButton({ references, durationSec, onSaved, style }
       const undoAction = { label: t('common:undo'), onPress: () => undoRepeat(id) }
       showSavedToast(result.data.dueTasks, undoAction)
     }
-    isLockedRef.current = false
   }
 
   return (
@@ -49,7 +45,7 @@ export default function RepeatButton({ references, durationSec, onSaved, style }
       label={t('repeat.label')}
       value={formatDuration(durationSec)}
       spokenLabel={`${t('repeat.label')} ${formatSpokenDuration(durationSec)}`}
-      onPress={saveRepeat}
+      onPress={() => runExclusively(saveRepeat)}
       style={style}
     />
   )
